@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import type { CallRecord, CallStatus, MediaKind } from './documents';
+import { deviceId, email, id, mediaKind, nothing, requestId } from './fields';
+
+const roomToken = z.string().min(1).max(1000);
+
+export const ringingRequests = {
+  ringByEmail: z.object({ requestId, email, kind: mediaKind }),
+  /** A seated guest rings the room's owner. */
+  ringOwner: z.object({ token: roomToken }),
+  /** A guest has no call record to watch, so asks how their ring is going. */
+  checkOwnerRing: z.object({ token: roomToken, callId: id }),
+  confirmRinging: z.object({ callId: id }),
+  answerAppCall: z.object({ callId: id, deviceId }),
+  /** Declines, cancels or hangs up, according to the call's state and who asks. */
+  endAppCall: z.object({ callId: id, deviceId }),
+  markCallsSeen: nothing,
+};
+
+export interface RingingReplies {
+  /** The caller's record. It is already answered if the other person was ringing the caller. */
+  ringByEmail: CallRecord;
+  ringOwner: { callId: string };
+  checkOwnerRing: { status: CallStatus };
+  confirmRinging: null;
+  answerAppCall: null;
+  endAppCall: null;
+  markCallsSeen: null;
+}
+
+/** What a push says of an incoming call. It is only a hint: the call record decides. */
+export interface IncomingCallPush {
+  callId: string;
+  /** A display name or an E.164 number. Empty for a withheld number. */
+  caller: string;
+  kind: MediaKind;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import type { Room } from './documents';
+import { mediaKind, requestId, slug } from './fields';
+
+export const roomRequests = {
+  createRoom: z.object({ requestId, kind: mediaKind, guestsMayRing: z.boolean() }),
+  updateRoom: z.object({ slug, guestsMayRing: z.boolean() }),
+  deleteRoom: z.object({ slug }),
+};
+
+export interface RoomReplies {
+  createRoom: Room;
+  updateRoom: null;
+  deleteRoom: null;
+}

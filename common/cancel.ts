@@ -1,0 +1,2 @@
+/** What every subscription returns. */
+export type Cancel = () => void;

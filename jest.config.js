@@ -1,0 +1,44 @@
+// These packages ship only ES modules or uncompiled source, so Jest has to compile them.
+const ES_MODULES = ['p-timeout', 'p-retry', 'is-network-error', 'preact', 'jose'];
+const PHONE_MODULES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@notifee',
+  '@flyerhq',
+  'expo.*',
+  '@?firebase',
+];
+
+const allBut = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`];
+const fromRoot = (patterns) => patterns.map((pattern) => `<rootDir>/${pattern}`);
+
+const inNode = (displayName, patterns) => ({
+  displayName,
+  testMatch: fromRoot(patterns),
+  transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: allBut(ES_MODULES),
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: fromRoot(['.dev', 'build']),
+});
+
+const onPhone = (displayName, platform, patterns) => ({
+  displayName,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  testMatch: fromRoot(patterns),
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }] },
+  transformIgnorePatterns: allBut([...ES_MODULES, ...PHONE_MODULES]),
+  modulePathIgnorePatterns: fromRoot(['.dev', 'build']),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    inNode('unit', ['{common,web,dev,scripts}/**/*.test.{ts,tsx}', 'tests/release/**/*.test.ts']),
+    inNode('server', ['functions/src/**/*.test.ts', 'tests/{rules,server}/**/*.test.ts']),
+    inNode('browser', ['tests/browser/**/*.test.ts']),
+    onPhone('android', 'android', ['src/**/!(*.ios).test.{ts,tsx}']),
+    onPhone('ios', 'ios', ['src/services/**/!(*.android).test.{ts,tsx}']),
+  ],
+};

@@ -1,0 +1,5 @@
+export interface Haptics {
+  tap(): void;
+  /** A vibration that is felt with the phone at the ear. */
+  warn(): void;
+}

@@ -1,0 +1,51 @@
+import type { VideoSource } from '@farline/common/calls/media';
+import type { ComponentType } from 'react';
+
+export interface VideoProps {
+  source: VideoSource;
+  fit: 'cover' | 'contain';
+  mirrored: boolean;
+  /** Set for the self-view, which lies on top of another video. */
+  onTop: boolean;
+}
+
+export interface WebPageProps {
+  url: string;
+  onLoad: () => void;
+  onError: () => void;
+}
+
+export interface ChatLine {
+  id: string;
+  authorId: string;
+  authorName: string;
+  text: string;
+  sentAt: number;
+}
+
+export interface ChatProps {
+  /** Oldest first. */
+  lines: ChatLine[];
+  ownId: string;
+  texts: { placeholder: string; send: string; empty: string; tooLong: string };
+  onSend: (text: string) => void;
+}
+
+export interface ScrubberProps {
+  label: string;
+  seconds: number;
+  totalSeconds: number;
+  color: string;
+  trackColor: string;
+  onSeek: (seconds: number) => void;
+}
+
+/** The views that need a phone. Each fills its parent, except the scrubber, which is one row. */
+export interface Views {
+  Video: ComponentType<VideoProps>;
+  WebPage: ComponentType<WebPageProps>;
+  Chat: ComponentType<ChatProps>;
+  Scrubber: ComponentType<ScrubberProps>;
+  /** Invisible. iOS can start a screen share only from its own picker, mounted in the call. */
+  ScreenSharePicker: ComponentType;
+}
