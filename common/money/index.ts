@@ -1,0 +1,3 @@
+export { allowanceAt, includedSecondsLeft, nextAllowanceReset } from './allowance';
+export { affordableMinutes, affordableSeconds, billedMinutes, callCostCents } from './cost';
+export { formatDollars, formatRate } from './format';
