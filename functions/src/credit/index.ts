@@ -1,0 +1,3 @@
+import { topUp } from './topUp';
+
+export const handlers = { topUp };
