@@ -1,5 +1,15 @@
 // These packages ship only ES modules or uncompiled source, so Jest has to compile them.
-const ES_MODULES = ['p-timeout', 'p-retry', 'is-network-error', 'preact', 'jose'];
+const ES_MODULES = [
+  'p-timeout',
+  'p-retry',
+  'p-limit',
+  'yocto-queue',
+  'is-network-error',
+  'preact',
+  'jose',
+  'lowdb',
+  'steno',
+];
 const PHONE_MODULES = [
   '(jest-)?react-native.*',
   '@react-native.*',
@@ -27,6 +37,7 @@ const onPhone = (displayName, platform, patterns) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: fromRoot(patterns),
+  setupFilesAfterEnv: fromRoot(['tests/support/native/setup.ts']),
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }] },
   transformIgnorePatterns: allBut([...ES_MODULES, ...PHONE_MODULES]),
   modulePathIgnorePatterns: fromRoot(['.dev', 'build']),
@@ -35,7 +46,10 @@ const onPhone = (displayName, platform, patterns) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    inNode('unit', ['{common,web,dev,scripts}/**/*.test.{ts,tsx}', 'tests/release/**/*.test.ts']),
+    inNode('unit', [
+      '{common,web,dev,scripts}/**/*.test.{ts,tsx}',
+      'tests/{contracts,release}/**/*.test.ts',
+    ]),
     inNode('server', ['functions/src/**/*.test.ts', 'tests/{rules,server}/**/*.test.ts']),
     inNode('browser', ['tests/browser/**/*.test.ts']),
     onPhone('android', 'android', ['src/**/!(*.ios).test.{ts,tsx}']),

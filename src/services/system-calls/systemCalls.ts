@@ -27,6 +27,8 @@ export type SystemCallAction = { callId: string } & (
   | { type: 'hold'; held: boolean }
 );
 
+export type SystemCallHandler = (action: SystemCallAction) => Promise<void>;
+
 /** The system's own call interface: a full-screen notification on Android, CallKit on iOS. */
 export interface SystemCalls {
   /** True where the system draws the ringing screen itself, so the app must not. */
@@ -36,7 +38,7 @@ export interface SystemCalls {
    * Called once at start-up, before any screen. Actions taken before then are delivered too, once
    * each, and the app stays awake until the handler's promise settles.
    */
-  listen(handler: (action: SystemCallAction) => Promise<void>): void;
+  listen(handler: SystemCallHandler): void;
   /** Safe to repeat, and to call for a call that a push has already reported. */
   showIncoming(call: IncomingSystemCall): Promise<void>;
   /** Stops any ringing and keeps the call alive in the background. Repeated when it changes. */

@@ -44,6 +44,7 @@ export interface ScrubberProps {
 export interface Views {
   Video: ComponentType<VideoProps>;
   WebPage: ComponentType<WebPageProps>;
+  /** Its parent keeps it clear of the keyboard and the home bar. */
   Chat: ComponentType<ChatProps>;
   Scrubber: ComponentType<ScrubberProps>;
   /** Invisible. iOS can start a screen share only from its own picker, mounted in the call. */

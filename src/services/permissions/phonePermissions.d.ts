@@ -1,0 +1,4 @@
+import type { Permissions } from './permissions';
+
+/** Metro picks the platform's file. */
+export const phonePermissions: Permissions;

@@ -1,0 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Storage } from './storage';
+
+export const phoneStorage: Storage = AsyncStorage;
