@@ -37,6 +37,14 @@ test('refusing Bluetooth leaves the microphone granted', async () => {
   expect(await phonePermissions.request('microphone')).toBe(true);
 });
 
+test('a call answered before the app has a window keeps its microphone', async () => {
+  request
+    .mockResolvedValueOnce('granted')
+    .mockRejectedValueOnce(new Error('Not attached to an Activity'));
+
+  expect(await phonePermissions.request('microphone')).toBe(true);
+});
+
 describe('finding what stops the phone from ringing', () => {
   test('finds nothing when all is allowed', async () => {
     expect(await phonePermissions.findRingObstacle()).toBeNull();

@@ -19,7 +19,7 @@ export const phonePermissions: Permissions = {
     const granted = status === RESULTS.GRANTED;
 
     // A Bluetooth headset needs its own permission. The call goes ahead without it.
-    if (granted && device === 'microphone') await request(BLUETOOTH_CONNECT);
+    if (granted && device === 'microphone') await request(BLUETOOTH_CONNECT).catch(() => {});
 
     return granted;
   },
