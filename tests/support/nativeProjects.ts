@@ -1,12 +1,18 @@
-import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import plist from '@expo/plist';
 import { XMLParser } from 'fast-xml-parser';
 
-// Git's list leaves out Pods and build output.
-const LIST_FILES = ['ls-files', '--cached', '--others', '--exclude-standard', 'android', 'ios'];
-const files = execFileSync('git', LIST_FILES, { encoding: 'utf8' }).split('\n').filter(existsSync);
+const FOLDERS = [
+  'android/app/src',
+  'ios/Farline',
+  'ios/Broadcast',
+  'ios/Farline.xcodeproj/xcshareddata',
+];
+
+const files = FOLDERS.flatMap((folder) =>
+  readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`)
+);
 
 const xml = new XMLParser({
   ignoreAttributes: false,
