@@ -1,10 +1,12 @@
+import type { ChatLine } from '@farline/common/calls/room/roomState';
+import type { ChatLine } from '@farline/common/calls/room/roomState';
 import { callColors, radius, spacing, typography } from '@farline/common/theme';
 import { Chat, darkTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { ChatComposer } from './ChatComposer';
-import type { ChatLine, ChatProps } from './views';
+import type { ChatProps } from './views';
 
 // A function, because reading `darkTheme` as this file loads would load the library at start-up.
 const callTheme = (): Theme => ({
@@ -30,7 +32,7 @@ const toMessage = (line: ChatLine): MessageType.Text => ({
 const timeOfDay = (time: number) =>
   new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 
-/** The library's own text view parses what people type, and fetches previews of their links. */
+/** The library's own text view parses what people type, and can fetch previews of their links. */
 function renderPlainText(message: MessageType.Text, _width: number, showName: boolean) {
   return (
     <View style={styles.bubble}>
