@@ -56,6 +56,8 @@ export default defineConfig(
   { files: ['{src,web}/**/*.tsx'], ignores: TESTS, extends: [i18next.configs['flat/recommended']] },
   { files: ['{dev,scripts,bench}/**'], rules: { 'no-console': 'off' } },
   { files: TESTS, extends: [jest.configs['flat/recommended']] },
+  // Contract suites are exported, so that any adapter can be run against them.
+  { files: ['tests/contracts/*Contract.ts'], rules: { 'jest/no-export': 'off' } },
 
   forbidImports(['index.js', 'src/**'], [folder('web'), folder('functions')]),
   forbidImports(['src/!(services)/**'], [folder('web'), folder('functions'), vendors]),

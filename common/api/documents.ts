@@ -73,7 +73,7 @@ export interface CallRecord {
   userId: string;
   type: 'app' | 'room' | 'pstn_out' | 'pstn_in';
   direction: 'in' | 'out';
-  /** An email (app), a slug (room) or an E.164 number. Empty for a guest or a withheld number. */
+  /** An email, a slug or an E.164 number. Empty when withheld, or erased with its account. */
   peer: string;
   /** The display name of the other user, of the guest who rang, or of the room's owner. */
   peerName: string | null;
@@ -108,6 +108,8 @@ export interface Contact {
   userId: string;
   name: string;
   phoneE164: string | null;
+  /** An extension or menu path that is sent after answer. Empty if there is none. */
+  postDial: string;
   roomSlug: string | null;
   favourite: boolean;
 }

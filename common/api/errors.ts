@@ -65,3 +65,10 @@ export class Refusal extends Error {
 export function errorCodeOf(error: unknown): ErrorCode {
   return error instanceof Refusal ? error.code : 'unknown';
 }
+
+/** Our functions always give a reason, so a failed call without one never reached them. */
+export function refusalFromDetails(failure: { details?: unknown; message: string }): Refusal {
+  const code = ERROR_CODES.find((known) => known === failure.details) ?? 'offline';
+
+  return new Refusal(code, failure.message);
+}

@@ -19,6 +19,7 @@ export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const e164 = z.string().regex(/^\+[1-9]\d{2,14}$/);
 export const mediaKind = z.enum(['voice', 'video']);
 export const sdp = z.string().min(1).max(MAX_SDP_LENGTH);
+export const roomToken = z.string().min(1).max(1000);
 export const receipt = z.string().min(1).max(32_000);
 
 export const nothing = z.object({});

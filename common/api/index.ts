@@ -6,11 +6,13 @@ import { numberRequests, type NumberReplies } from './numbers';
 import { phoneCallRequests, type PhoneCallReplies } from './phoneCalls';
 import { ringingRequests, type RingingReplies } from './ringing';
 import { roomRequests, type RoomReplies } from './rooms';
+import { seatRequests, type SeatReplies } from './seats';
 
 /** The schema of every callable function's request, by the function's name. */
 export const requestSchemas = {
   ...accountRequests,
   ...roomRequests,
+  ...seatRequests,
   ...ringingRequests,
   ...phoneCallRequests,
   ...creditRequests,
@@ -19,6 +21,7 @@ export const requestSchemas = {
 
 type Replies = AccountReplies &
   RoomReplies &
+  SeatReplies &
   RingingReplies &
   PhoneCallReplies &
   CreditReplies &

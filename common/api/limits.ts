@@ -6,6 +6,8 @@ export const MAX_CHAT_LENGTH = 2000;
 export const MAX_SDP_LENGTH = 32_000;
 export const MAX_DIGITS_AT_ONCE = 64;
 
+export const REQUEST_DEADLINE_MS = 15_000;
+
 export const SLUG_LENGTH = 22;
 export const ROOM_CAPACITY = 8;
 export const SEAT_RENEWAL_MS = 30_000;

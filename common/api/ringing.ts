@@ -1,16 +1,14 @@
 import { z } from 'zod';
 
 import type { CallRecord, CallStatus, MediaKind } from './documents';
-import { deviceId, email, id, mediaKind, nothing, requestId } from './fields';
-
-const roomToken = z.string().min(1).max(1000);
+import { deviceId, email, id, mediaKind, nothing, requestId, roomToken } from './fields';
 
 export const ringingRequests = {
   ringByEmail: z.object({ requestId, email, kind: mediaKind }),
   /** A seated guest rings the room's owner. */
   ringOwner: z.object({ token: roomToken }),
   /** A guest has no call record to watch, so asks how their ring is going. */
-  checkOwnerRing: z.object({ token: roomToken, callId: id }),
+  checkOwnerRing: z.object({ token: roomToken }),
   confirmRinging: z.object({ callId: id }),
   answerAppCall: z.object({ callId: id, deviceId }),
   /** Declines, cancels or hangs up, according to the call's state and who asks. */
@@ -21,7 +19,7 @@ export const ringingRequests = {
 export interface RingingReplies {
   /** The caller's record. It is already answered if the other person was ringing the caller. */
   ringByEmail: CallRecord;
-  ringOwner: { callId: string };
+  ringOwner: { status: CallStatus };
   checkOwnerRing: { status: CallStatus };
   confirmRinging: null;
   answerAppCall: null;

@@ -11,7 +11,8 @@ import {
 import type { CallRecord } from '../api/documents';
 import { paths } from '../api/paths';
 import type { Cancel } from '../cancel';
-import { withDeadline } from './deadline';
+import { ignore } from '../ignore';
+import { askFirestore, watchServer } from './firestoreRequests';
 
 /** One user's calls as they happen. */
 export interface CallRecords {
@@ -25,18 +26,23 @@ export function createCallRecords(db: Firestore, userId: string): CallRecords {
 
   return {
     async read(callId) {
-      const snapshot = await withDeadline(getDocFromServer(doc(calls, callId)));
+      const snapshot = await askFirestore(getDocFromServer(doc(calls, callId)));
 
       return snapshot.exists() ? (snapshot.data() as CallRecord) : null;
     },
 
+    // The listener fails only once the account is gone, which ends its calls too.
     watch: (callId, listener) =>
-      onSnapshot(doc(calls, callId), (snapshot) => {
-        if (snapshot.exists()) listener(snapshot.data() as CallRecord);
-      }),
+      onSnapshot(
+        doc(calls, callId),
+        (snapshot) => {
+          if (snapshot.exists()) listener(snapshot.data() as CallRecord);
+        },
+        ignore
+      ),
 
     watchIncoming: (listener) =>
-      onSnapshot(
+      watchServer(
         query(calls, where('direction', '==', 'in'), where('status', '==', 'ringing')),
         (snapshot) => listener(snapshot.docs.map((call) => call.data() as CallRecord))
       ),

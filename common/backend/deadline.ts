@@ -1,8 +1,7 @@
 import pTimeout from 'p-timeout';
 
 import { Refusal } from '../api/errors';
-
-export const REQUEST_DEADLINE_MS = 15_000;
+import { REQUEST_DEADLINE_MS } from '../api/limits';
 
 /** Firebase waits a minute or more before it gives up, which nobody watching a spinner does. */
 export function withDeadline<Result>(request: Promise<Result>): Promise<Result> {

@@ -78,6 +78,13 @@ describe('international numbers', () => {
   ])('a traveller’s own exit code %s works in %s', (exitCode, region) => {
     expect(parseDialInput(`${exitCode} 44 113 496 0321`, region)).toEqual(number(LEEDS));
   });
+
+  test.each([
+    ['00 91 81234 56789', '+918123456789'],
+    ['009 1 812 345 6789', '+18123456789'],
+  ])('the spacing of %s shows where the exit code ends', (typed, e164) => {
+    expect(parseDialInput(typed, 'HK')).toEqual(number(e164));
+  });
 });
 
 describe('links', () => {
@@ -125,6 +132,10 @@ describe('words around a pasted number', () => {
     expect(parseDialInput(typed, 'US')).toEqual(number(CHICAGO));
   });
 
+  test('the decimal that a spreadsheet adds is not dialed', () => {
+    expect(parseDialInput('493023125042.0', 'DE')).toEqual(number(BERLIN));
+  });
+
   test('a remark adds no digits where numbers vary in length', () => {
     expect(parseDialInput('030 23125042 Oma', 'DE')).toEqual(number(BERLIN));
   });
@@ -154,6 +165,7 @@ describe('digits for after the answer', () => {
     ' extensión 204',
     ' anexo 204',
     ' poste 204',
+    ' poste n° 204',
     ' Durchwahl 204',
     ' DW 204',
     ' ramal 204',
@@ -192,6 +204,8 @@ describe('input that could dial a wrong number', () => {
     ['masked digits', '312-555-XXXX', 'US'],
     ['a name after a local number', '234 5678 mom', 'US'],
     ['letters after a number of open length', '030 23125 OMA', 'DE'],
+    ['a figure in the label', 'Room 5 030 231250', 'DE'],
+    ['an exit code that can be read two ways', '00918123456789', 'HK'],
     ['a footnote mark', '030 23125042¹', 'DE'],
     ['a number cut short', '030 231250…', 'DE'],
     ['a second ending', '030 23125042 / 43', 'DE'],

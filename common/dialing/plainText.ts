@@ -1,3 +1,5 @@
+const ALREADY_PLAIN = /^[!-~]*$/;
+
 const DIGIT = /\p{Nd}/u;
 const NON_ASCII_DIGIT = /(?![0-9])\p{Nd}/gu;
 
@@ -22,6 +24,8 @@ function asciiDigit(digit: string): string {
 
 /** The same text with ASCII digits, punctuation and spaces. Line breaks inside it are kept. */
 export function plainText(typed: string): string {
+  if (ALREADY_PLAIN.test(typed)) return typed;
+
   return typed
     .replace(DIGIT_LOOKALIKE, '\ufffd')
     .normalize('NFKC')

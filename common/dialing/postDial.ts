@@ -15,7 +15,7 @@ const EXTENSION_WORDS = {
 
 const EXTENSION_WORD = `(?:${Object.values(EXTENSION_WORDS).join('|')})`;
 const EXTENSION = new RegExp(
-  `[\\s,;(/-]*(?:(?<![a-z])${EXTENSION_WORD}|#)[\\s.:=#-]*(\\d[\\d\\s*#,;-]*)\\)?$`,
+  `[\\s,;(/-]*(?:(?<![a-z])${EXTENSION_WORD}(?: n[°o])?|#)[\\s.:=#-]*(\\d[\\d\\s*#,;-]*)\\)?$`,
   'i'
 );
 

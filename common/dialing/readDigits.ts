@@ -39,12 +39,31 @@ function mayBeForeign(keys: string, local: PhoneNumber): boolean {
   );
 }
 
-/** Reads digits, with or without a plus. The picked country's own way of dialing comes first. */
-export function readDigits(typedKeys: string, picked: CountryCode | undefined): PhoneNumber | null {
-  const keys = typedKeys.replace(PLUS_WITH_EXIT_CODE, '+');
-  if (!/^\+?\d+$/.test(keys)) return null;
+/**
+ * In Hong Kong, 0091 8… is India by the common 00 and America by the local 009. Only the typed
+ * spacing can settle that, by setting the calling code apart.
+ */
+function settleBySpacing(readings: PhoneNumber[], text: string): PhoneNumber | null {
+  const groups = text.match(/\d+/g)?.slice(0, 3) ?? [];
+  const [reading = null, rival] = readings.filter((number) =>
+    groups.includes(number.countryCallingCode)
+  );
 
-  const number = validNumber(keys, picked) ?? validNumber(keys.replace(HABITUAL_EXIT_CODE, '+'));
+  return rival ? null : reading;
+}
 
-  return number && !mayBeForeign(keys, number) ? number : null;
+export const keysOf = (text: string) => text.replace(/[\s()[\]./~-]/g, '');
+
+/** Reads a number that is written in digits, with or without a plus or an exit code. */
+export function readDigits(text: string, picked: CountryCode | undefined): PhoneNumber | null {
+  const keys = keysOf(text).replace(PLUS_WITH_EXIT_CODE, '+');
+  if (!/^\+?\d{1,25}$/.test(keys)) return null;
+
+  const local = validNumber(keys, picked);
+  if (!local) return validNumber(keys.replace(HABITUAL_EXIT_CODE, '+'));
+
+  const after00 = validNumber(keys.replace(/^00/, '+'));
+  if (after00 && !after00.isEqual(local)) return settleBySpacing([local, after00], text);
+
+  return mayBeForeign(keys, local) ? null : local;
 }

@@ -1,8 +1,6 @@
 import type { CountryCode, NumberType, PhoneNumber } from 'libphonenumber-js/max';
 
-import { readDigits } from './readDigits';
-
-const SEPARATORS = /[\s()[\]./~-]/g;
+import { keysOf, readDigits } from './readDigits';
 
 const KEYPAD = ['', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 const SPELLED_TYPES: NumberType[] = ['TOLL_FREE', 'SHARED_COST', 'PREMIUM_RATE', 'UAN'];
@@ -12,8 +10,6 @@ const MIN_SPELLED_LETTERS = 3;
 
 // North American exchanges ignore letters past the last digit, and 1-800-MATTRESS counts on it.
 const OVERLONG_TOLL_FREE = /^(\+?18(\d)\2[\dA-Z]{6}[A-Z])[A-Z]{1,4}$/;
-
-const keysOf = (text: string) => text.replace(SEPARATORS, '');
 
 const keyOf = (letter: string) => String(KEYPAD.findIndex((key) => key.includes(letter)));
 
@@ -36,8 +32,20 @@ function readSpelledNumber(text: string, picked: CountryCode | undefined): Phone
 /** A slash may follow an area code. After a whole number, it starts another one. */
 function listsSeveralNumbers(text: string, picked: CountryCode | undefined): boolean {
   return Array.from(text.matchAll(/[/\n~]/g)).some(
-    ({ index }) => readDigits(keysOf(text.slice(0, index)), picked) !== null
+    ({ index }) => readDigits(text.slice(0, index), picked) !== null
   );
+}
+
+/** In "Room 5 030 123456", the 5 is not part of the number, though it would make a valid one. */
+function startsWithStrayFigure(
+  text: string,
+  whole: PhoneNumber,
+  picked: CountryCode | undefined
+): boolean {
+  const fromTrunkZero = /^[1-9]\d{0,2}\s(\(?0.*)$/.exec(text)?.[1];
+  const number = fromTrunkZero ? readDigits(fromTrunkZero, picked) : null;
+
+  return number !== null && !number.isEqual(whole);
 }
 
 /** Null unless the text is one whole, valid number and nothing else. */
@@ -45,5 +53,7 @@ export function readNumber(text: string, picked: CountryCode | undefined): Phone
   const isCutShort = text.endsWith('..');
   if (isCutShort || listsSeveralNumbers(text, picked)) return null;
 
-  return /[a-z]/i.test(text) ? readSpelledNumber(text, picked) : readDigits(keysOf(text), picked);
+  const number = /[a-z]/i.test(text) ? readSpelledNumber(text, picked) : readDigits(text, picked);
+
+  return number && !startsWithStrayFigure(text, number, picked) ? number : null;
 }

@@ -9,6 +9,7 @@ const LEADING_WORDS =
 // One full stop ends a sentence. Several mean that the number was cut short, so they stay.
 const CLOSING_PUNCTUATION = /(?:[\s!?"'>\p{Pi}\p{Pf}\p{Extended_Pictographic}]|(?<!\.)\.)+$/u;
 const BRACKETED_NOTE = /\s?[([]\p{L}[^\d()[\]]*[)\]]$/u;
+const SPREADSHEET_DECIMAL = /^(\d+)\.00?$/;
 
 // Words in capitals may spell the rest of the number, so they are not taken for a remark.
 const TRAILING_WORDS = /([\d#)])[.,;]?\s[\s-]*(?![A-Z\s-]+$)\p{L}\D*$/u;
@@ -19,7 +20,8 @@ export function withoutLabels(text: string): string {
     .replace(LABEL_WITH_COLON, '')
     .replace(LEADING_WORDS, '')
     .replace(CLOSING_PUNCTUATION, '')
-    .replace(BRACKETED_NOTE, '');
+    .replace(BRACKETED_NOTE, '')
+    .replace(SPREADSHEET_DECIMAL, '$1');
 }
 
 export function withoutTrailingWords(text: string): string {

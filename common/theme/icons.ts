@@ -1,3 +1,5 @@
+import { logoPath } from './logo';
+
 const HANDSET =
   'M5 3.5h3l2 5-2.3 1.7a13 13 0 0 0 6.1 6.1L15.5 14l5 2v3a1.8 1.8 0 0 1-2 1.8A17 17 0 0 1 3.2 5.5 1.8 1.8 0 0 1 5 3.5z';
 const MICROPHONE =
@@ -13,6 +15,7 @@ export const ICON_STROKE = 2.5;
 
 /** Outlines on a 24-point grid, drawn with round caps and joins. */
 export const iconPaths = {
+  logo: logoPath,
   phone: HANDSET,
   hangUp: 'M2 13c5.5-5.3 14.5-5.3 20 0l-2.3 3.2-4.2-1.7v-2.3a12 12 0 0 0-7 0v2.3l-4.2 1.7z',
   microphone: MICROPHONE,
@@ -51,6 +54,7 @@ export const iconPaths = {
   lock: `${PADLOCK}M8 11V7a4 4 0 0 1 8 0v4`,
   unlock: `${PADLOCK}M8 11V7a4 4 0 0 1 7.7-1.5`,
   offline: WAVES + SLASH,
+  vibrate: 'M8 3h8v18H8zM3.5 8v8M20.5 8v8',
   wallet: 'M3 5h18v14H3zM3 10h18M7 15h3',
   star: 'm12 2.8 2.9 5.9 6.4.9-4.6 4.6 1.1 6.4-5.8-3-5.8 3 1.1-6.4-4.6-4.6 6.4-.9z',
   search: 'M10.5 3.5a7 7 0 1 0 0 14 7 7 0 0 0 0-14zM16 16l5 5',

@@ -1,0 +1,13 @@
+export type InTurn = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+/** Runs work one piece at a time, in the order given. A failure holds up nothing after it. */
+export function createTurns(): InTurn {
+  let last: Promise<unknown> = Promise.resolve();
+
+  return (work) => {
+    const result = last.then(work);
+    last = result.catch(() => undefined);
+
+    return result;
+  };
+}
