@@ -16,8 +16,6 @@ export interface ServerSettings {
   /** `stun:`, `turn:` and `turns:` addresses. */
   iceUrls: string[];
   turnSecret: string;
-  /** What the pages give to Firebase's `initializeApp`. */
-  firebaseWebConfig: { projectId: string; apiKey: string; authDomain: string };
   appleTeamId: string;
   androidCertFingerprints: string[];
 }

@@ -6,16 +6,14 @@ import type { Deps } from './deps';
 /** What a verified ID token says. */
 export interface Identity {
   userId: string;
-  email: string;
-  signedInAt: number;
+  /** How long ago the user last proved who they are. */
+  signInAgeMs: number;
 }
 
 export interface Caller {
   identity: Identity | null;
   /** The network address, for rate limits. */
   address: string;
-  /** The Origin header. Browsers always send it, and the phone app never does. */
-  origin: string | null;
 }
 
 export type Handler<Name extends FunctionName> = (
@@ -30,3 +28,6 @@ export type TaskHandler = (deps: Deps, task: Task) => Promise<void>;
 export type Sweep = (deps: Deps) => Promise<void>;
 
 export type Handlers = { [Name in FunctionName]: Handler<Name> };
+
+/** The most documents that one run of a sweep takes on. */
+export const SWEEP_BATCH = 500;

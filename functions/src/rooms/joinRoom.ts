@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Room, User } from '@farline/common/api/documents';
+import { Refusal } from '@farline/common/api/errors';
+import { ROOM_CAPACITY, SEAT_LEASE_MS } from '@farline/common/api/limits';
+import type { PeerSignal, Person } from '@farline/common/api/seats';
+
+import { roomsIn } from '../core/collections';
+import type { Handler } from '../core/handlers';
+import { requireLiveUser } from '../core/liveUser';
+import { changeSeating, vacate, type SeatingDraft } from './changeSeating';
+import { findRoom } from './findRoom';
+import { leaseFor, readRoomToken } from './leases';
+import { freshExpiry, mailboxAt } from './mailboxes';
+import { findSeat, type Seat } from './seats';
+import { startVisit } from './visits';
+
+function roleOf(user: User | null, room: Room): Person['role'] {
+  if (!user) return 'guest';
+
+  return user.id === room.ownerId && !room.privateTo ? 'owner' : 'user';
+}
+
+function makePlace(draft: SeatingDraft, role: Person['role'], previous: Seat | undefined): void {
+  if (previous) return vacate(draft, previous, 'left');
+
+  if (draft.locked && role !== 'owner') throw new Refusal('room-locked');
+  if (draft.seats.length >= ROOM_CAPACITY) throw new Refusal('room-full');
+}
+
+function announce(draft: SeatingDraft, from: Seat, offer: PeerSignal | null): void {
+  const present = draft.seats.filter((seat) => !seat.held);
+
+  for (const to of present) {
+    draft.letters.push({
+      to,
+      from,
+      signal:
+        offer && to === present[0]
+          ? { type: 'peer', from: from.person, signal: offer }
+          : { type: 'joined', from: from.person },
+    });
+  }
+}
+
+export const joinRoom: Handler<'joinRoom'> = async (deps, request, caller) => {
+  const { slug, name, mailboxId, previousToken } = request;
+  const [room, user, mailbox] = await Promise.all([
+    findRoom(deps, slug, caller),
+    caller.identity && requireLiveUser(deps, caller),
+    mailboxAt(deps, mailboxId).get(),
+  ]);
+
+  const role = roleOf(user, room);
+  const previous = previousToken ? readRoomToken(deps, previousToken) : null;
+
+  return changeSeating(deps, slug, async (draft, transaction) => {
+    const now = deps.clock.now();
+
+    const repeated = draft.seats.find((seat) => seat.mailboxId === mailboxId && !seat.held);
+    if (repeated) return leaseFor(deps, slug, draft, repeated);
+
+    const issued = mailbox.data();
+    if (!issued || issued.used || issued.expiresAt.toMillis() <= now) {
+      throw new Refusal('seat-lost');
+    }
+
+    const order = (draft.seats.at(-1)?.person.order ?? 0) + 1;
+    makePlace(draft, role, findSeat(draft.seats, previous?.seatId));
+
+    const seat: Seat = {
+      person: { seatId: randomUUID(), name, role, order, renewedAt: now },
+      mailboxId,
+      lapsesAt: now + SEAT_LEASE_MS,
+      held: false,
+      visit: user && (await startVisit(deps, transaction, user.id, room, request.callId)),
+      ring: null,
+    };
+
+    announce(draft, seat, request.offer);
+    draft.seats.push(seat);
+
+    transaction.set(mailbox.ref, { used: true, ...freshExpiry(deps) });
+    transaction.update(roomsIn(deps.db).doc(slug), { lastActiveAt: now });
+
+    return leaseFor(deps, slug, draft, seat);
+  });
+};
