@@ -1,0 +1,6 @@
+import { initializeApp } from 'firebase/app';
+
+import { pageAuth } from './pageAuth';
+import { startAnswerPage } from './startAnswerPage';
+
+startAnswerPage((options) => pageAuth(initializeApp(options)));

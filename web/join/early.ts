@@ -1,0 +1,24 @@
+// Inlined in the page, so that it runs a round trip or two before any script that is fetched.
+
+import { findRoomSlug } from '@farline/common/links';
+
+import { postCall } from './postCall';
+
+declare global {
+  interface Window {
+    early: { slug: string | null; description: Promise<Response> | null; joinPressed: boolean };
+  }
+}
+
+const slug = findRoomSlug(location.pathname);
+
+window.early = {
+  slug,
+  description: slug ? postCall('describeRoom', { slug }) : null,
+  joinPressed: false,
+};
+
+window.addEventListener('submit', (event) => {
+  event.preventDefault();
+  window.early.joinPressed = true;
+});
