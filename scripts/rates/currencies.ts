@@ -27,7 +27,7 @@ const CENTS = /¢|\b(?:(?:euro)?cents?|cts?|centavos|centimes|pence)\b/i;
 
 /** A lone $ or ¢ names no currency, since many countries use them. */
 export function currenciesIn(text: string): string[] {
-  const currencies = Array.from(text.matchAll(WORD_OR_SYMBOL)).flatMap(([token]) => {
+  const currencies = (text.match(WORD_OR_SYMBOL) ?? []).flatMap((token) => {
     const namesItself = CODES.has(token) || /^[^a-z$¢]$/i.test(token);
 
     return OTHER_NAMES[token.toUpperCase()] ?? (namesItself ? token : []);

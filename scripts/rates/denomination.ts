@@ -4,7 +4,7 @@ import { currenciesIn, mentionsCents } from './currencies';
 import { wordsOf } from './headings';
 import { ImportError, quoted } from './importError';
 import type { SheetOptions } from './options';
-import { splitPrice, type Denomination } from './prices';
+import type { Denomination } from './prices';
 import type { Table } from './table';
 
 // Half of a real price list is under 50 cents a minute.
@@ -24,9 +24,8 @@ function firstLines(rows: Row[], currenciesOf: (row: Row) => string[]): Map<stri
 }
 
 function currenciesOfRow(row: Row, columns: Columns): string[] {
-  const mark = splitPrice(cellOf(row, columns.price))?.mark ?? '';
   const stated = cellOf(row, columns.currency).toUpperCase();
-  const known = currenciesIn(`${mark.toUpperCase()} ${stated}`);
+  const known = currenciesIn(`${cellOf(row, columns.price).toUpperCase()} ${stated}`);
 
   // Whatever else stands in a currency column must not pass for dollars.
   const isUnknown = known.length === 0 && /\p{L}/u.test(stated) && !mentionsCents(stated);

@@ -2,6 +2,7 @@ import { countryOfNumber } from '@farline/common/dialing';
 import { callingCodeOf, countriesWithCallingCode } from '@farline/common/dialing/callingCodes';
 import { cleanName } from '@farline/common/names';
 import exampleMobiles from 'libphonenumber-js/mobile/examples';
+import memoize from 'lodash/memoize';
 
 import { countryName } from '../../functions/src/rates/destinationName';
 import { cellOf, type Column, type Columns } from './columns';
@@ -13,7 +14,7 @@ export const NO_COUNTRY = 'ZZ';
 // Enough to tell Jersey from Britain, and few enough that a large sheet repeats them.
 const TELLING_DIGITS = 4;
 
-const knownCountries = new Map<string, string>();
+const lookUpCountry = memoize(countryOfNumber);
 
 /** Where countries share a calling code, the prefix is filled out to a number and looked up. */
 function countryOfPrefix(prefix: string, statedIso: string): string {
@@ -25,10 +26,8 @@ function countryOfPrefix(prefix: string, statedIso: string): string {
 
   const start = prefix.slice(callingCode.length).slice(0, TELLING_DIGITS);
   const number = `+${callingCode}${start.padEnd(exampleMobiles[mainCountry].length, '2')}`;
-  const country = knownCountries.get(number) ?? countryOfNumber(number) ?? mainCountry;
-  knownCountries.set(number, country);
 
-  return country;
+  return lookUpCountry(number) ?? mainCountry;
 }
 
 /** A sheet may say "Germany" in one column and only "Mobile" in the next. */

@@ -25,7 +25,7 @@ const isKnownMark = (word: string) =>
   currenciesIn(word.toUpperCase()).length > 0;
 
 /** A price's figure, and the currency or unit written beside it. Null for anything else. */
-export function splitPrice(cell: string): { figure: string; mark: string } | null {
+function splitPrice(cell: string): { figure: string; mark: string } | null {
   const [, before = '', figure, after = ''] =
     PRICE.exec(plainText(cell).replace(PER_MINUTE, '')) ?? [];
   const mark = `${before} ${after}`.trim();

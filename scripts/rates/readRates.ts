@@ -1,4 +1,4 @@
-import type Big from 'big.js';
+import memoize from 'lodash/memoize';
 
 import type { NewRate } from '../../functions/src/rates/rateTables';
 import { cellOf, chooseColumns, type Columns } from './columns';
@@ -54,7 +54,12 @@ export function readRates(text: string, options: SheetOptions, now: number): She
   const isOffered = offerTest(columns.terms, now);
   const narrowest = table.rows.reduce((least, row) => Math.min(least, row.cells.length), Infinity);
 
-  const dearest = new Map<string, { row: Row; dollars: Big }>();
+  // A large sheet repeats its prices many times over, and decimal arithmetic is slow.
+  const centsOf = memoize((price: string) =>
+    centsToCharge(readDollars(price, denomination), options.markupPercent)
+  );
+
+  const dearest = new Map<string, { row: Row; cents: number }>();
   const withdrawnLines: number[] = [];
 
   checkEachRow(table.rows, (row) => {
@@ -64,9 +69,9 @@ export function readRates(text: string, options: SheetOptions, now: number): She
       return;
     }
 
-    const offer = { row, dollars: readDollars(cellOf(row, columns.price), denomination) };
+    const offer = { row, cents: centsOf(cellOf(row, columns.price)) };
     for (const prefix of prefixesOf(row, columns)) {
-      if (offer.dollars.gt(dearest.get(prefix)?.dollars ?? 0)) dearest.set(prefix, offer);
+      if (offer.cents > (dearest.get(prefix)?.cents ?? 0)) dearest.set(prefix, offer);
     }
 
     if (dearest.size > MAX_PREFIXES) {
@@ -79,10 +84,10 @@ export function readRates(text: string, options: SheetOptions, now: number): She
   }
 
   return {
-    rates: Array.from(dearest, ([prefix, { row, dollars }]) => ({
+    rates: Array.from(dearest, ([prefix, { row, cents }]) => ({
       prefix,
       ...destinationOf(prefix, row, columns),
-      centsPerMinute: centsToCharge(dollars, options.markupPercent),
+      centsPerMinute: cents,
     })),
     noteLines: table.notes.map((note) => note.line).filter((line) => line > sheet.header.line),
     withdrawnLines,

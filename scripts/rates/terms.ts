@@ -1,4 +1,5 @@
 import { startOfDay } from 'date-fns/startOfDay';
+import memoize from 'lodash/memoize';
 
 import { cellOf, type Column } from './columns';
 import type { Row } from './csvRows';
@@ -61,14 +62,10 @@ export function offerTest(columns: Column[], now: number): (row: Row) => boolean
   // A withdrawn row's other terms do not matter, so those columns come last.
   const terms = ['status', 'endDate', 'startDate', 'fee']
     .flatMap((meaning) => columns.filter((column) => column.meaning === meaning))
-    .map((column) => ({ column, verdicts: new Map<string, boolean>() }));
+    .map((column) => ({
+      column,
+      allows: memoize((cell: string) => allowsRate(column, cell, today)),
+    }));
 
-  // A column repeats a few values, and reading a date is slow.
-  return (row) =>
-    terms.every(({ column, verdicts }) => {
-      const cell = cellOf(row, column);
-      if (!verdicts.has(cell)) verdicts.set(cell, allowsRate(column, cell, today));
-
-      return verdicts.get(cell);
-    });
+  return (row) => terms.every(({ column, allows }) => allows(cellOf(row, column)));
 }
