@@ -9,15 +9,17 @@ export interface SignedInUser {
   provider: 'password' | 'google';
 }
 
-/** Every method rejects only with a Refusal. */
+/** Every method rejects with a Refusal. */
 export interface Auth {
-  /** Reports the stored user without the network, then every change. */
+  /** Reports the stored user, after a check with the server that may be slow, then every change. */
   watchUser(listener: (user: SignedInUser | null) => void): Cancel;
   signIn(email: string, password: string): Promise<void>;
   signUp(name: string, email: string, password: string): Promise<void>;
   signInWithGoogle(): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
   sendVerificationEmail(): Promise<void>;
+  /** Finds out whether the email has been verified meanwhile. */
+  refreshUser(): Promise<void>;
   /** A Google user needs no password. False when they cancel. */
   signInAgain(password: string): Promise<boolean>;
   deleteUser(): Promise<void>;

@@ -1,5 +1,4 @@
 import type { ChatLine } from '@farline/common/calls/room/roomState';
-import type { ChatLine } from '@farline/common/calls/room/roomState';
 import { callColors, radius, spacing, typography } from '@farline/common/theme';
 import { Chat, darkTheme, type MessageType, type Theme } from '@flyerhq/react-native-chat-ui';
 import { useMemo } from 'react';

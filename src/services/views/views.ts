@@ -1,4 +1,5 @@
 import type { VideoSource } from '@farline/common/calls/media';
+import type { ChatLine } from '@farline/common/calls/room/roomState';
 import type { ComponentType } from 'react';
 
 export interface VideoProps {
@@ -13,14 +14,6 @@ export interface WebPageProps {
   url: string;
   onLoad: () => void;
   onError: () => void;
-}
-
-export interface ChatLine {
-  id: string;
-  authorId: string;
-  authorName: string;
-  text: string;
-  sentAt: number;
 }
 
 export interface ChatProps {

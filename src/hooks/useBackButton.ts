@@ -1,0 +1,19 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes over Android's back button while mounted. The latest to mount wins. */
+export function useBackButton(onPress: () => void): void {
+  const press = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      press();
+
+      return true;
+    });
+
+    return () => subscription.remove();
+  }, []);
+}

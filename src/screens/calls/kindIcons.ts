@@ -1,0 +1,1 @@
+export const KIND_ICONS = { video: 'camera', voice: 'phone' } as const;

@@ -1,0 +1,3 @@
+export { ContactDetail } from './ContactDetail';
+export { ContactFormScreen } from './ContactFormScreen';
+export { ContactsScreen } from './ContactsScreen';

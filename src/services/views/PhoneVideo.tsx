@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+import { RTCView } from 'react-native-webrtc';
+
+import { useStreamUrl } from '../media/useStreamUrl';
+import type { VideoProps } from './views';
+
+export function PhoneVideo({ source, fit, mirrored, onTop }: VideoProps) {
+  return (
+    <RTCView
+      streamURL={useStreamUrl(source)}
+      objectFit={fit}
+      mirror={mirrored}
+      zOrder={onTop ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
