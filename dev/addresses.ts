@@ -27,3 +27,8 @@ export function portsAt(offset: number) {
 export type Ports = ReturnType<typeof portsAt>;
 
 export const originOf = (port: number) => `http://localhost:${port}`;
+
+/** All the ports, given one of them. */
+export function portsWith(name: keyof Ports, port: string | undefined): Ports {
+  return portsAt(Number(port) - portsAt(0)[name]);
+}

@@ -1,0 +1,40 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { portsAt } from '../addresses';
+import { servePreviewBuild } from '../preview/previewServer';
+import { findChromium } from './prerequisites';
+import { onStop, runWithServices, stopAndExit } from './services';
+import { startStack } from './startStack';
+
+const stack = { directory: '.dev/test', ports: portsAt(100), keepData: false };
+
+// The second group shares one server, whose clock its tests move, so they take turns.
+const JEST_RUNS = [
+  ['--selectProjects', 'unit', 'server', 'android', 'ios', '--maxWorkers=100%'],
+  ['--selectProjects', 'app-android', 'app-ios', 'browser', '--runInBand'],
+];
+
+async function passes(options: string[]): Promise<boolean> {
+  const jest = spawn('jest', [...options, '--passWithNoTests', ...process.argv.slice(2)], {
+    stdio: 'inherit',
+  });
+
+  onStop(() => jest.kill());
+  await once(jest, 'exit');
+
+  return jest.exitCode === 0;
+}
+
+runWithServices(async () => {
+  findChromium();
+
+  console.log('Starting the emulators…');
+  await startStack(stack);
+  await servePreviewBuild(stack);
+
+  const results = [];
+  for (const options of JEST_RUNS) results.push(await passes(options));
+
+  await stopAndExit(results.every(Boolean) ? 0 : 1);
+});

@@ -1,0 +1,3 @@
+import { startJoinPage } from '../../web/join/startJoinPage';
+
+startJoinPage(import('./mailboxes'));
