@@ -43,6 +43,13 @@ const onPhone = (displayName, platform, patterns) => ({
   modulePathIgnorePatterns: fromRoot(['.dev', 'build']),
 });
 
+const wholeApp = (platform, pattern) => ({
+  ...onPhone(`app-${platform}`, platform, [pattern]),
+  setupFilesAfterEnv: fromRoot(['tests/support/native/setup.ts', 'tests/support/app/setup.ts']),
+  // Firestore's React Native build needs XMLHttpRequest, which Node does not have.
+  moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -51,8 +58,13 @@ module.exports = {
       'tests/{contracts,release}/**/*.test.ts',
     ]),
     inNode('server', ['functions/src/**/*.test.ts', 'tests/{rules,server}/**/*.test.ts']),
-    inNode('browser', ['tests/browser/**/*.test.ts']),
+    {
+      ...inNode('browser', ['tests/browser/**/*.test.ts']),
+      setupFilesAfterEnv: fromRoot(['tests/support/browser/setup.ts']),
+    },
     onPhone('android', 'android', ['src/**/!(*.ios).test.{ts,tsx}']),
     onPhone('ios', 'ios', ['src/services/**/!(*.android).test.{ts,tsx}']),
+    wholeApp('android', 'tests/app/**/*.test.ts'),
+    wholeApp('ios', 'tests/app/both-platforms/*.test.ts'),
   ],
 };

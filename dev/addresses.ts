@@ -28,6 +28,10 @@ export type Ports = ReturnType<typeof portsAt>;
 
 export const originOf = (port: number) => `http://localhost:${port}`;
 
+export function functionUrl(ports: Ports, name: string): string {
+  return `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/us-central1/${name}`;
+}
+
 /** All the ports, given one of them. */
 export function portsWith(name: keyof Ports, port: string | undefined): Ports {
   return portsAt(Number(port) - portsAt(0)[name]);

@@ -4,9 +4,9 @@ import { writeFile } from 'node:fs/promises';
 
 import { ICON_STROKE, lightPalette } from '@farline/common/theme';
 import { logoPath } from '@farline/common/theme/logo';
-import { chromium, type Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
-import { findChromium } from '../dev/stack/prerequisites';
+import { launchChromium } from '../dev/browser/chromium';
 import { runScript } from './runScript';
 
 const ANDROID = 'android/app/src/main/res/drawable';
@@ -59,7 +59,7 @@ runScript(async () => {
   await writeFile(`${ANDROID}/ic_notification.xml`, androidVector({ size: 24, margin: 0 }));
   await writeFile(`${IOS}/CallIcon.imageset/mark.svg`, svg({ size: 40, margin: 2 }));
 
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await launchChromium();
   const page = await browser.newPage();
 
   await writePng(

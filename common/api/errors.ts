@@ -19,7 +19,6 @@ export const ERROR_CODES = [
   'room-full',
   'room-locked',
   'seat-lost',
-  'removed-from-room',
   'ringing-off',
 
   'no-such-user',

@@ -9,6 +9,7 @@ import {
   inMemoryPersistence,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 
 import { firebaseConfig, originOf, type Ports } from '../addresses';
 
@@ -32,7 +33,10 @@ export async function openTestUser(ports: Ports, { name, email }: Login) {
   const call = createFunctionCaller(app, originOf(ports.web));
   await call('openAccount', { displayName: name });
 
-  return { id: user.uid, name, email, call };
+  const db = getFirestore(app);
+  connectFirestoreEmulator(db, 'localhost', ports.firestore);
+
+  return { id: user.uid, name, email, call, db };
 }
 
 export type TestUser = Awaited<ReturnType<typeof openTestUser>>;

@@ -3,12 +3,8 @@ import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import functionsPackage from '../../functions/package.json';
-import { PROJECT_ID, type Ports } from '../addresses';
+import { functionUrl, PROJECT_ID, type Ports } from '../addresses';
 import { startProgram } from './services';
-
-export function functionUrl(ports: Ports, name: string): string {
-  return `http://127.0.0.1:${ports.functions}/${PROJECT_ID}/us-central1/${name}`;
-}
 
 /** Aims the Admin SDK at the emulators, and keeps it from looking for Google's servers. */
 export function emulatorEnvironment(ports: Ports) {

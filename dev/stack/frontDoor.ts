@@ -3,8 +3,7 @@ import { createServer } from 'node:http';
 
 import { createProxyServer } from 'http-proxy-3';
 
-import type { Ports } from '../addresses';
-import { functionUrl } from './emulators';
+import { functionUrl, type Ports } from '../addresses';
 import { onStop } from './services';
 
 /** Gives the web function a root address, as it has when deployed. */

@@ -1,7 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
 import type { Carrier, CarrierEvent } from '../../functions/src/seams/carrier';
-import { eventually } from './eventually';
+import { eventually } from '../support/eventually';
 
 /** The outside world, as the carrier's contract needs it. */
 export interface CarrierDriver {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { firstEvent, type CarrierUnderTest } from './carrierDriver';
-import { eventually } from './eventually';
+import { eventually } from '../support/eventually';
 
 export function describeOutgoingCalls(setUp: () => Promise<CarrierUnderTest>) {
   describe('Carrier: outgoing calls', () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Push } from '@/services/push/push';
 
 import type { PushSender } from '../../functions/src/seams/pushSender';
-import { eventually } from './eventually';
+import { eventually } from '../support/eventually';
 
 /** The push service, as the push contract needs it. */
 export interface PushDriver {
