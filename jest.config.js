@@ -46,8 +46,6 @@ const onPhone = (displayName, platform, patterns) => ({
 const wholeApp = (platform, pattern) => ({
   ...onPhone(`app-${platform}`, platform, [pattern]),
   setupFilesAfterEnv: fromRoot(['tests/support/native/setup.ts', 'tests/support/app/setup.ts']),
-  // Firestore's React Native build needs XMLHttpRequest, which Node does not have.
-  moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
 });
 
 module.exports = {

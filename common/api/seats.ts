@@ -27,7 +27,8 @@ export const seatRequests = {
   describeRoom: z.object({ slug }),
   joinRoom: z.object({
     slug,
-    name: displayName,
+    /** Null for a signed-in user's own display name. */
+    name: displayName.nullable(),
     mailboxId: id,
     /** For whoever has been seated longest. */
     offer: peerSignal.nullable(),
@@ -87,7 +88,7 @@ export interface SeatReplies {
   lockRoom: null;
 }
 
-export type Departure = 'left' | 'removed' | 'room-deleted';
+export type Departure = 'left' | 'removed' | 'displaced' | 'room-deleted';
 
 /** What a mailbox delivers. */
 export type RoomSignal =

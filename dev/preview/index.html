@@ -10,6 +10,12 @@
         margin: 0;
       }
 
+      /* A phone draws no ring around the field that is being typed in. */
+      input,
+      textarea {
+        outline: none;
+      }
+
       #app {
         display: flex;
         height: 100dvh;

@@ -1,4 +1,5 @@
 import type { PhoneNumber } from '@farline/common/api/documents';
+import { sample } from 'lodash';
 
 import { originOf, type Ports } from '../addresses';
 import { createDevBilling } from '../store/devBilling';
@@ -9,7 +10,7 @@ export async function rentNumber(ports: Ports, user: TestUser): Promise<PhoneNum
   const store = createDevBilling(originOf(ports.standIns), user.email);
 
   const purchase = await store.purchase('number_monthly');
-  const [e164] = (await user.call('searchNumbers', { areaCode: '212' })).numbers;
+  const e164 = sample((await user.call('searchNumbers', { areaCode: '212' })).numbers);
   if (!purchase || !e164) throw new Error('The stand-ins gave no number to rent.');
 
   return user.call('buyNumber', { e164, receipt: purchase.receipt });

@@ -3,7 +3,7 @@ import { copyFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import functionsPackage from '../../functions/package.json';
-import { functionUrl, PROJECT_ID, type Ports } from '../addresses';
+import { functionUrl, originOf, PROJECT_ID, type Ports } from '../addresses';
 import { startProgram } from './services';
 
 /** Aims the Admin SDK at the emulators, and keeps it from looking for Google's servers. */
@@ -67,6 +67,7 @@ export async function startEmulators(directory: string, ports: Ports, keepData: 
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // These keep the CLI from asking the internet for news and newer versions.
       CI: 'true',
+      FIREBASE_REALTIME_URL: originOf(ports.hub),
       npm_config_offline: 'true',
     },
     logFile: path.join(directory, 'emulators.log'),

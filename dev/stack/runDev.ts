@@ -5,7 +5,7 @@ import { createTurns } from '@farline/common/inTurn';
 import { roomLink } from '@farline/common/links';
 
 import { originOf, portsAt } from '../addresses';
-import { startPreview } from '../preview/previewServer';
+import { startPreview } from './previewServer';
 import { seedLogins, TEST_LOGINS } from '../seed/seedLogins';
 import { TEST_PASSWORD } from '../seed/testUser';
 import { requireFreePorts } from './prerequisites';

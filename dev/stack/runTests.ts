@@ -2,17 +2,18 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { portsAt } from '../addresses';
-import { servePreviewBuild } from '../preview/previewServer';
+import { servePreviewBuild } from './previewServer';
 import { findChromium } from './prerequisites';
 import { onStop, runWithServices, stopAndExit } from './services';
 import { startStack } from './startStack';
 
 const stack = { directory: '.dev/test', ports: portsAt(100), keepData: false };
 
-// The second group shares one server, whose clock its tests move, so they take turns.
+// The second group shares one server, whose clock its tests move, so they take turns. Its apps
+// would go on retrying their last requests, which Jest need not wait for.
 const JEST_RUNS = [
   ['--selectProjects', 'unit', 'server', 'android', 'ios', '--maxWorkers=100%'],
-  ['--selectProjects', 'app-android', 'app-ios', 'browser', '--runInBand'],
+  ['--selectProjects', 'app-android', 'app-ios', 'browser', '--runInBand', '--forceExit'],
 ];
 
 async function passes(options: string[]): Promise<boolean> {

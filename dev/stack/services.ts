@@ -57,6 +57,9 @@ export async function startProgram({ name, command, logFile, isReady, ...options
   const stop = () => child.kill('SIGINT') && exited;
   onStop(stop);
 
+  // Vite answers SIGTERM by exiting, without waiting for our own stops.
+  process.on('exit', () => void (child.killed || stop()));
+
   await pRetry(
     async () => {
       const failure = `${name} did not start. See ${logFile}.`;

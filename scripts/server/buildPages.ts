@@ -1,6 +1,7 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { runInThisContext } from 'node:vm';
 import { brotliCompress, gzip } from 'node:zlib';
 
 import { LANGUAGES, type Language } from '@farline/common/locales/languages';
@@ -57,9 +58,9 @@ async function readWords(language: Language, names: string[]): Promise<object> {
 
 /** The renderer is Preact JSX, so it is bundled with the pages' own settings before it is run. */
 async function loadRenderer(): Promise<Renderer> {
-  const code = await bundleToText('web/renderDocument.tsx', { format: 'esm' });
+  const code = await bundleToText('web/renderDocument.tsx', { globalName: 'renderer' });
 
-  return (await import(`data:text/javascript,${encodeURIComponent(code)}`)) as Renderer;
+  return runInThisContext(`${code}; renderer`) as Renderer;
 }
 
 async function buildPage(name: PageName, directory: string, options: PageOptions) {

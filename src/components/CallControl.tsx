@@ -1,5 +1,5 @@
 import { callColors, radius, spacing, target, type IconName } from '@farline/common/theme';
-import type { PropsWithChildren } from 'react';
+import { useRef, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -10,8 +10,6 @@ import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { LARGEST_TEXT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
-
-const CONTROL_WIDTH = 88;
 
 interface CallControlProps {
   icon: IconName;
@@ -38,7 +36,7 @@ export function CallControl(props: CallControlProps) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
 
-  const width = CONTROL_WIDTH * Math.min(Math.max(fontScale, 1), LARGEST_TEXT_SCALE);
+  const width = target.callAction * Math.min(Math.max(fontScale, 1), LARGEST_TEXT_SCALE);
 
   return (
     <Touchable
@@ -105,10 +103,15 @@ export function SpeakerControl() {
   );
 }
 
-/** Scrolls once large text makes the controls taller than half the screen. */
+/** Once large text makes it scroll, it starts at its end, where the way to hang up is. */
 export function CallControls({ children }: PropsWithChildren) {
+  const trayRef = useRef<ScrollView>(null);
+
   return (
     <ScrollView
+      ref={trayRef}
+      onContentSizeChange={() => trayRef.current?.scrollToEnd({ animated: false })}
+      persistentScrollbar
       style={styles.tray}
       contentContainerStyle={styles.controls}
       alwaysBounceVertical={false}
@@ -128,6 +131,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.sm,
     width: '100%',
     maxWidth: 880,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm + spacing.xs,
   },
   control: { alignItems: 'center', justifyContent: 'flex-start', gap: spacing.xs },

@@ -39,7 +39,8 @@ export function Field({ label, hint, error, ...input }: FieldProps) {
         placeholderTextColor={palette.supportingText}
         style={[
           styles.input,
-          { color: palette.text, borderColor: error ? palette.red : palette.outline },
+          { color: palette.text, backgroundColor: palette.page },
+          { borderColor: error ? palette.red : palette.outline },
         ]}
         {...input}
       />

@@ -47,7 +47,13 @@ export function SectionTitle({ title }: { title: string }) {
 const styles = StyleSheet.create({
   scroller: { ...column, flexGrow: 1 },
   stack: { gap: spacing.md, padding: spacing.md },
-  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.md,
+  },
   card: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md },
   sectionTitle: {
     paddingHorizontal: spacing.md,

@@ -24,7 +24,7 @@ export function useCalling() {
     navigation.navigate('Tabs', { screen: 'Phone' }, { pop: true });
   }
 
-  const join = (slug: string) => whenOnline(() => desk.joinRoom(account, slug));
+  const join = (slug: string) => whenOnline(() => desk.joinRoom(slug));
 
   function callBack(call: CallRecord): void {
     if (isPhoneCall(call)) dial(call.peer);

@@ -30,5 +30,6 @@ export const RootStack = createNativeStackNavigator<RootRoutes>();
 type RootStackType = typeof RootStack;
 
 declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- The library's way to type routes.
   interface RootNavigator extends RootStackType {}
 }

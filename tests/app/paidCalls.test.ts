@@ -40,7 +40,7 @@ describe('with one minute of credit left', () => {
     await callOnLastMinute();
 
     await expect(() => [hardware.sounds.at(-1), hardware.vibrations.at(-1)]).toBecome([
-      'warning',
+      'tone_warning',
       'notificationWarning',
     ]);
   });

@@ -1,6 +1,8 @@
 import pRetry from 'p-retry';
 
-const PATIENCE = { retries: Infinity, minTimeout: 10, maxTimeout: 500, maxRetryTime: 30_000 };
+export const PATIENCE_MS = 25_000;
+
+const RETRIES = { retries: Infinity, minTimeout: 10, maxTimeout: 100, maxRetryTime: PATIENCE_MS };
 
 /** Waits until `look` finds something, since a vendor takes its own time. */
 export function eventually<Found>(what: string, look: () => Found | Promise<Found>) {
@@ -9,5 +11,5 @@ export function eventually<Found>(what: string, look: () => Found | Promise<Foun
     if (!found) throw new Error(`Gave up waiting for ${what}.`);
 
     return found;
-  }, PATIENCE);
+  }, RETRIES);
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const PATIENCE_MS = 25_000;
+import { PATIENCE_MS } from './eventually';
 
 expect.extend({
   /** Calls the function until it gives the expected value, for what comes over a network. */

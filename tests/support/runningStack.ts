@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { roomLink } from '@farline/common/links';
 import { collection, getDocs } from 'firebase/firestore/lite';
@@ -13,6 +14,9 @@ import { createStandInControls } from '../../dev/stand-ins/controls';
 
 export const ports = portsWith('web', process.env.FARLINE_WEB_PORT);
 export const outside = createStandInControls(originOf(ports.standIns));
+
+// Lets Node notice the connections that the servers closed while Jest was compiling this file.
+beforeAll(() => sleep(100));
 
 export const advance = (ms) => advanceTime(ports, ms);
 

@@ -59,11 +59,7 @@ export function Desk({ desk, email, words, onSignOut }: DeskProps) {
   const readiness = allowed ? words.answer.ready : words.answer.loading;
 
   return (
-    <Frame>
-      <span class="emblem">
-        <Icon name={obstacle ? 'warning' : 'bell'} />
-      </span>
-
+    <Frame emblem={obstacle ? 'warning' : 'bell'}>
       <div role="status">
         <h1>{obstacle ? words.answer.off : readiness}</h1>
         <p class="supporting">{obstacle ? words.errors[obstacle] : words.answer.readyHint}</p>

@@ -1,20 +1,5 @@
 @import '../shared/page.css';
 
-.emblem {
-  background: var(--tint);
-  border-radius: 50%;
-  color: var(--accent);
-  display: grid;
-  height: 120px;
-  place-items: center;
-  width: 120px;
-}
-
-.emblem .icon {
-  height: 56px;
-  width: 56px;
-}
-
 .caller {
   display: grid;
   flex: 1;

@@ -20,7 +20,7 @@ export function JoinPage({ call, words }: PageProps) {
 
   if (error === 'room-not-found') {
     return (
-      <Frame>
+      <Frame emblem="link">
         <h1>{words.errors[error]}</h1>
       </Frame>
     );
@@ -28,7 +28,7 @@ export function JoinPage({ call, words }: PageProps) {
 
   if (ending) {
     return (
-      <Frame>
+      <Frame emblem="hangUp">
         <div role="alert">
           <h1>{words.room.ending[ending]}</h1>
         </div>

@@ -87,8 +87,12 @@ ul {
   position: relative;
 }
 
-.tile.speaking {
-  outline: 4px solid var(--call-speaking);
+.tile.speaking::after {
+  border: 4px solid var(--call-speaking);
+  border-radius: inherit;
+  content: '';
+  inset: 0;
+  position: absolute;
 }
 
 .no-picture {

@@ -8,13 +8,13 @@ const streamOf = (track: Track) =>
 
 /** Always silent, so that no browser blocks the picture along with the sound. */
 export function TrackVideo({ track, ...attributes }: { track: Track; class: string }) {
-  const video = useRef<HTMLVideoElement>(null);
+  const videoRef = useRef<HTMLVideoElement>(null);
 
   useLayoutEffect(() => {
-    if (video.current) video.current.srcObject = streamOf(track);
+    if (videoRef.current) videoRef.current.srcObject = streamOf(track);
   }, [track]);
 
-  return <video ref={video} autoPlay playsInline muted {...attributes} />;
+  return <video ref={videoRef} autoPlay playsInline muted {...attributes} />;
 }
 
 interface TrackAudioProps {
@@ -24,18 +24,18 @@ interface TrackAudioProps {
 }
 
 function TrackAudio({ track, blocked, setBlocked }: TrackAudioProps) {
-  const audio = useRef<HTMLAudioElement>(null);
+  const audioRef = useRef<HTMLAudioElement>(null);
 
   useLayoutEffect(() => {
-    if (!audio.current || blocked) return;
+    if (!audioRef.current || blocked) return;
 
-    audio.current.srcObject = streamOf(track);
-    audio.current.play().catch((error: DOMException) => {
+    audioRef.current.srcObject = streamOf(track);
+    audioRef.current.play().catch((error: DOMException) => {
       if (error.name === 'NotAllowedError') setBlocked(true);
     });
   }, [track, blocked, setBlocked]);
 
-  return <audio ref={audio} />;
+  return <audio ref={audioRef} />;
 }
 
 interface VoicesProps {

@@ -83,6 +83,26 @@ button:active,
   padding: 24px;
 }
 
+.emblem {
+  background: var(--tint);
+  border-radius: 50%;
+  color: var(--accent);
+  display: grid;
+  height: 120px;
+  margin: 8vh auto 0;
+  place-items: center;
+  width: 120px;
+}
+
+.emblem .icon {
+  height: 56px;
+  width: 56px;
+}
+
+.sheet:has(.emblem) {
+  text-align: center;
+}
+
 .supporting {
   color: var(--supportingText);
 }
@@ -192,7 +212,7 @@ input {
 .controls {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px 0;
+  gap: 8px;
   justify-content: center;
   padding: 12px 0;
 }

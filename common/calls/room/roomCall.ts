@@ -13,7 +13,8 @@ import { INITIAL_ROOM_STATE, type RoomEnding, type RoomState } from './roomState
 import { startSeatedCall, type RoomServices, type SeatedCall } from './seatedCall';
 
 export interface JoinRequest {
-  name: string;
+  /** Without one, a signed-in user joins under their display name. */
+  name?: string;
   /** The ring that led here, if any. */
   callId?: string;
 }
@@ -98,7 +99,7 @@ export function createRoomCall(services: RoomServices, slug: string, kind?: Medi
 
     const lease = await call('joinRoom', {
       slug,
-      name,
+      name: name ?? null,
       mailboxId: ready.room.mailboxId,
       previousToken: tokenMemory.recall(),
       offer: (await ready.link?.takeOffer()) ?? null,

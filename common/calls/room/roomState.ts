@@ -1,5 +1,5 @@
 import type { ErrorCode } from '../../api/errors';
-import type { Person, RoomDescription } from '../../api/seats';
+import type { Departure, Person, RoomDescription } from '../../api/seats';
 import type { Track } from '../webRtc';
 import type { Health } from './linkHealth';
 import type { Presence } from './peerMessages';
@@ -25,7 +25,7 @@ export interface Announcement {
   name: string;
 }
 
-export type RoomEnding = 'left' | 'removed' | 'room-deleted' | 'connection-lost';
+export type RoomEnding = Departure | 'connection-lost';
 
 export interface RoomState {
   phase: 'opening' | 'ready' | 'joining' | 'joined' | 'ended';

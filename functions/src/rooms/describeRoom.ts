@@ -12,8 +12,8 @@ import { readSeating } from './seats';
 // Each join uses up a mailbox from here, so this limits joins too.
 export const LINK_OPENINGS = { name: 'describeRoom', most: 120, windowMs: 60_000 };
 
-function stateOf(seated: number, lockedOut: boolean): RoomDescription['state'] {
-  if (lockedOut) return 'locked';
+function stateOf(seated: number, locked: boolean): RoomDescription['state'] {
+  if (locked) return 'locked';
 
   return seated >= ROOM_CAPACITY ? 'full' : 'open';
 }
@@ -30,7 +30,7 @@ export const describeRoom: Handler<'describeRoom'> = async (deps, { slug }, call
   ]);
 
   const isOwner = caller.identity?.userId === room.ownerId;
-  const state = stateOf(seating.seats.length, seating.locked && !isOwner);
+  const state = isOwner ? 'open' : stateOf(seating.seats.length, seating.locked);
 
   return {
     state,

@@ -6,6 +6,7 @@ import { ROOM_CAPACITY, SEAT_LEASE_MS } from '@farline/common/api/limits';
 import type { PeerSignal, Person } from '@farline/common/api/seats';
 
 import { roomsIn } from '../core/collections';
+import { displayNameOf } from '../accounts/displayName';
 import type { Handler } from '../core/handlers';
 import { requireLiveUser } from '../core/liveUser';
 import { changeSeating, vacate, type SeatingDraft } from './changeSeating';
@@ -25,7 +26,13 @@ function makePlace(draft: SeatingDraft, role: Person['role'], previous: Seat | u
   if (previous) return vacate(draft, previous, 'left');
 
   if (draft.locked && role !== 'owner') throw new Refusal('room-locked');
-  if (draft.seats.length >= ROOM_CAPACITY) throw new Refusal('room-full');
+
+  const lastSeat = draft.seats[ROOM_CAPACITY - 1];
+  if (!lastSeat) return;
+  if (role !== 'owner') throw new Refusal('room-full');
+
+  // Otherwise eight strangers could keep the owner from ever removing them.
+  vacate(draft, draft.seats.find((seat) => seat.held) ?? lastSeat, 'displaced');
 }
 
 function announce(draft: SeatingDraft, from: Seat, offer: PeerSignal | null): void {
@@ -44,12 +51,15 @@ function announce(draft: SeatingDraft, from: Seat, offer: PeerSignal | null): vo
 }
 
 export const joinRoom: Handler<'joinRoom'> = async (deps, request, caller) => {
-  const { slug, name, mailboxId, previousToken } = request;
+  const { slug, mailboxId, previousToken } = request;
   const [room, user, mailbox] = await Promise.all([
     findRoom(deps, slug, caller),
     caller.identity && requireLiveUser(deps, caller),
     mailboxAt(deps, mailboxId).get(),
   ]);
+
+  const name = request.name ?? (user && (await displayNameOf(deps, user.id)));
+  if (name === null) throw new Refusal('invalid-input', 'A guest needs a name.');
 
   const role = roleOf(user, room);
   const previous = previousToken ? readRoomToken(deps, previousToken) : null;

@@ -1,6 +1,7 @@
 import { SEAT_LEASE_MS } from '@farline/common/api/limits';
 
 import type { Handler } from '../core/handlers';
+import { stopRinging } from '../ringing/finishFreeCall';
 import { changeSeating, tellEveryone, vacate } from './changeSeating';
 import { leaseFor, readRoomToken } from './leases';
 import { freshExpiry, mailboxAt } from './mailboxes';
@@ -25,9 +26,9 @@ export const leaveRoom: Handler<'leaveRoom'> = async (deps, { token, holdSeat })
   const holder = readRoomToken(deps, token);
   if (!holder) return null;
 
-  await changeSeating(deps, holder.slug, (draft) => {
+  const ring = await changeSeating(deps, holder.slug, (draft) => {
     const seat = findSeat(draft.seats, holder.seatId);
-    if (!seat || seat.held) return;
+    if (!seat || seat.held) return null;
 
     if (holdSeat) {
       seat.held = true;
@@ -35,7 +36,12 @@ export const leaveRoom: Handler<'leaveRoom'> = async (deps, { token, holdSeat })
     } else {
       vacate(draft, seat, 'left');
     }
+
+    return seat.ring;
   });
+
+  // A held seat waits for its page to come back, but the owner's phone must not.
+  if (ring) await stopRinging(deps, ring.userId, ring.callId, 'cancelled');
 
   return null;
 };

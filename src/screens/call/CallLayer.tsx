@@ -37,11 +37,7 @@ export function CallLayer(calls: CallLayerProps) {
 
   return (
     <InCallContext value>
-      <KeyboardAvoidingView
-        aria-modal
-        behavior="padding"
-        style={[StyleSheet.absoluteFill, styles.layer]}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
         <SafeAreaView style={styles.content}>
           <CurrentCall {...calls} />
         </SafeAreaView>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  EmptyState,
   IconButton,
   IconDisc,
   ListDetail,
@@ -94,6 +93,19 @@ function WaysToCall() {
   );
 }
 
+/** Without the usual emblem, which would push its words off a small screen. */
+function NoRooms() {
+  const { t } = useTranslation();
+
+  return (
+    <Row
+      title={t('rooms.empty')}
+      details={[t('rooms.emptyHint')]}
+      leading={<IconDisc icon="link" />}
+    />
+  );
+}
+
 export function CallsScreen() {
   const { t } = useTranslation();
   const { lists } = useAccount();
@@ -106,7 +118,7 @@ export function CallsScreen() {
             list={lists.rooms}
             header={<WaysToCall />}
             renderItem={(room) => <RoomRow room={room} {...selection} />}
-            empty={<EmptyState icon="link" title={t('rooms.empty')} hint={t('rooms.emptyHint')} />}
+            empty={<NoRooms />}
           />
         </Screen>
       )}

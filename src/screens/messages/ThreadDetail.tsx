@@ -20,6 +20,7 @@ import {
 } from '@/components';
 import { useAccount, useApp, useServices } from '@/hooks/useApp';
 import { useFormats } from '@/hooks/useFormats';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useListItem } from '@/hooks/useListItem';
 import { useNames } from '@/hooks/useNames';
 import { createPagedList } from '@/stores/sync/pagedList';
@@ -64,6 +65,7 @@ export function ThreadDetail({ id }: DetailProps) {
   const { backend } = useServices();
   const { lists, records } = useAccount();
   const names = useNames();
+  const isBesideList = useIsTablet();
   const thread = useListItem(lists.textThreads, id);
   const [texts] = useState(() => createPagedList(records.textsIn(id)));
 
@@ -95,7 +97,7 @@ export function ThreadDetail({ id }: DetailProps) {
         empty={<EmptyState icon="chat" title={t('messages.empty')} />}
       />
 
-      <Notice band text={t('messages.readOnly')} />
+      {!isBesideList && <Notice band text={t('messages.readOnly')} />}
     </Screen>
   );
 }

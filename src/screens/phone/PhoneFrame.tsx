@@ -30,7 +30,7 @@ function BalanceButton() {
       <Icon name="wallet" color={palette.onHeader} size={24} />
 
       <Text variant="strong" color="onHeader">
-        {amount}
+        {cents !== null && amount}
       </Text>
 
       <Icon name="forward" color={palette.onHeader} size={16} />

@@ -2,7 +2,7 @@ import { connectionNotice } from '@farline/common/calls/room/notices';
 import { spacing } from '@farline/common/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CallTimer, Notice } from '@/components';
@@ -33,26 +33,31 @@ export function InRoom({ visit }: { visit: ActiveRoom }) {
 
   return (
     <>
-      <View style={styles.status}>
+      <ScrollView
+        style={styles.notices}
+        contentContainerStyle={styles.status}
+        alwaysBounceVertical={false}
+      >
         {talkingSince !== null && <CallTimer since={talkingSince} />}
         {connection && <Notice tone="warning" text={t(`room.${connection}`)} />}
         {error && <Notice tone="error" text={t(`errors.${error}`)} />}
         {isSharing && <Notice tone="warning" icon="screen" text={t('room.youAreSharing')} />}
         {showsCall && <MissingDeviceNotice call={call} />}
-      </View>
+      </ScrollView>
 
       <View style={styles.middle}>
         {showsCall && <Stage visit={visit} />}
         {panel && <RoomPanel call={call} name={panel} onClose={() => setPanel(null)} />}
       </View>
 
-      {showsCall && <RoomControls call={call} onPanel={setPanel} />}
+      {showsCall && <RoomControls visit={visit} onPanel={setPanel} />}
       <views.ScreenSharePicker />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  notices: { flexGrow: 0 },
   status: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   middle: { flex: 1, flexDirection: 'row' },
 });

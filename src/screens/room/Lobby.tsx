@@ -69,8 +69,8 @@ export function Lobby({ call }: { call: RoomCall }) {
         {obstacle && <Notice tone="error" text={t(`errors.${obstacle}`)} />}
 
         <Button label={t('room.join')} tone="green" busy={phase === 'joining'} onPress={join} />
-        <Button label={t('common.cancel')} look="outline" onPress={desk.close} />
         <MissingDeviceNotice call={call} />
+        <Button label={t('common.cancel')} look="outline" onPress={desk.close} />
       </Centered>
     </Scroller>
   );
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   preview: {
     alignItems: 'center',
     justifyContent: 'center',
-    aspectRatio: 4 / 3,
+    aspectRatio: 16 / 9,
     overflow: 'hidden',
     borderRadius: radius.lg,
     backgroundColor: callColors.tile,

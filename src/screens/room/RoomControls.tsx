@@ -1,24 +1,26 @@
 import { presenceOf } from '@farline/common/calls/room/outgoing';
-import type { RoomCall } from '@farline/common/calls/room/roomCall';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { CallControl, CallControls, MuteControl, SpeakerControl } from '@/components';
 import { useApp } from '@/hooks/useApp';
+import type { ActiveRoom } from '@/stores/calls/callState';
 
 import type { PanelName } from './RoomPanel';
 
 interface RoomControlsProps {
-  call: RoomCall;
+  visit: ActiveRoom;
   onPanel: (name: PanelName) => void;
 }
 
-export function RoomControls({ call, onPanel }: RoomControlsProps) {
+export function RoomControls({ visit, onPanel }: RoomControlsProps) {
+  const { call } = visit;
   const { t } = useTranslation();
   const { desk } = useApp();
   const media = useStore(call.media.store);
   const unread = useStore(call.store, ({ unreadChat }) => unreadChat);
 
+  const isOneToOne = useStore(visit.record, ({ record }) => record?.type === 'app');
   const { camera, screen } = media;
 
   return (
@@ -55,7 +57,12 @@ export function RoomControls({ call, onPanel }: RoomControlsProps) {
       />
 
       <CallControl icon="people" label={t('room.people')} onPress={() => onPanel('people')} />
-      <CallControl icon="hangUp" label={t('room.leave')} fill="hangUp" onPress={desk.close} />
+      <CallControl
+        icon="hangUp"
+        label={t(isOneToOne ? 'call.hangUp' : 'room.leave')}
+        fill="hangUp"
+        onPress={desk.close}
+      />
     </CallControls>
   );
 }

@@ -93,10 +93,10 @@ export function createCallDesk(shell: Shell, currentAccount: () => Account | nul
     close,
     openRoom,
 
-    async joinRoom(account: Account, slug: string): Promise<void> {
+    async joinRoom(slug: string): Promise<void> {
       const call = await openRoom(slug);
 
-      await call?.join({ name: account.preferences.store.getState().displayName });
+      await call?.join({});
     },
 
     async ringUser(account: Account, email: string, kind: MediaKind): Promise<void> {

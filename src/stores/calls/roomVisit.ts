@@ -70,9 +70,7 @@ export function visitForRing(
   });
 
   async function joinOrEnd(): Promise<void> {
-    const name = account.preferences.store.getState().displayName;
-
-    if (isLive(record)) await call.join({ name, callId: record.id });
+    if (isLive(record)) await call.join({ callId: record.id });
     if (call.store.getState().phase !== 'joined') call.leave();
   }
 

@@ -47,7 +47,7 @@ describe('a call by email to a closed app', () => {
 
     showApp();
 
-    await expect(texts).toBecome(showing('Traveller', 'Switch camera', 'Leave'));
+    await expect(texts).toBecome(showing('Traveller', 'Switch camera', 'Hang up'));
   });
 
   test('passes Decline on to the caller', async () => {

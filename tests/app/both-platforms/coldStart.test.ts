@@ -34,7 +34,7 @@ test('an Answer pressed before the app has started opens the call', async () => 
 
   launchApp(callee);
 
-  await expect(texts).toBecome(showing('Traveller', 'Leave'));
+  await expect(texts).toBecome(showing('Traveller', 'Hang up'));
 });
 
 test('a push for a call that has ended leaves nothing ringing', async () => {

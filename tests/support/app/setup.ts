@@ -6,7 +6,9 @@ import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { Dimensions, NativeModules, PermissionsAndroid } from 'react-native';
 import { request } from 'react-native-permissions';
+import XMLHttpRequest from 'xhr2/lib/xhr2';
 
+import { PATIENCE_MS } from '../eventually';
 import { hardware, nativeModules } from './hardware';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,13 +24,28 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-// react-native-webrtc logs every step through this, and Firestore every connection that is cut.
-jest.mock('debug', () => Object.assign(() => () => {}, { enable() {} }));
+// react-native-modal uses an API that React Native warns about.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+// react-native-webrtc logs every step, and Firestore every connection that is cut.
+jest.spyOn(console, 'log').mockImplementation(() => {});
 setLogLevel('silent');
+
+// For Firestore's React Native build. Its Node build uses gRPC, which the emulator at times garbles.
+globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+  send(body) {
+    super.send(body || null);
+  }
+};
+
+// Jest stalls while it compiles, and would then reuse a connection that the server had closed.
+const nodeFetch = fetch;
+globalThis.fetch = (url, options) =>
+  nodeFetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });
 
 Object.assign(NativeModules, nativeModules);
 PermissionsAndroid.request = async () => 'granted';
-configure({ asyncUtilTimeout: 25_000 });
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 beforeEach(async () => {
   // The server changes the screen in its own time, so React must not expect `act`.

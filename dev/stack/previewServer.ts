@@ -3,8 +3,8 @@ import path from 'node:path';
 import { build, createServer, preview, type InlineConfig } from 'vite';
 
 import { originOf } from '../addresses';
-import { onStop } from '../stack/services';
-import type { Stack } from '../stack/startStack';
+import { onStop } from './services';
+import type { Stack } from './startStack';
 
 // React Native libraries keep their browser code in .web files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
