@@ -29,7 +29,7 @@ const forbidImports = (files, patterns) => ({
 });
 
 export default defineConfig(
-  { ignores: ['android', 'ios', 'build', '.dev', 'functions/lib', 'vendor'] },
+  { ignores: ['android', 'ios', 'build', 'functions/lib', 'vendor'] },
   js.configs.recommended,
   {
     rules: {

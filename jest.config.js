@@ -29,7 +29,7 @@ const inNode = (displayName, patterns) => ({
   transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: allBut(ES_MODULES),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  modulePathIgnorePatterns: fromRoot(['.dev', 'build']),
+  modulePathIgnorePatterns: fromRoot(['build']),
 });
 
 const onPhone = (displayName, platform, patterns) => ({
@@ -40,7 +40,7 @@ const onPhone = (displayName, platform, patterns) => ({
   setupFilesAfterEnv: fromRoot(['tests/support/native/setup.ts']),
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }] },
   transformIgnorePatterns: allBut([...ES_MODULES, ...PHONE_MODULES]),
-  modulePathIgnorePatterns: fromRoot(['.dev', 'build']),
+  modulePathIgnorePatterns: fromRoot(['build']),
 });
 
 const wholeApp = (platform, pattern) => ({

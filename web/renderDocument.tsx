@@ -15,8 +15,6 @@ export interface PageParts {
   css: string;
   inlineScript: string;
   script: string;
-  /** Scripts that the first one will ask for. */
-  preloads: string[];
   firestoreOrigin: string;
 }
 
@@ -54,13 +52,11 @@ export function renderDocument(parts: PageParts): string {
         <title>{title}</title>
         <meta property="og:title" content={title} />
         <link rel="icon" href={`data:image/svg+xml,${encodeURIComponent(FAVICON)}`} />
-        <link rel="preconnect" href={parts.firestoreOrigin} />
 
-        {parts.inlineScript && <script {...raw(parts.inlineScript)} />}
+        {parts.inlineScript && (
+          <script data-firestore={parts.firestoreOrigin} {...raw(parts.inlineScript)} />
+        )}
         <script type="module" src={parts.script} />
-        {parts.preloads.map((href) => (
-          <link key={href} rel="modulepreload" href={href} />
-        ))}
 
         <style {...raw(THEME + parts.css)} />
         <script type="application/json" id={PAGE_DATA_ID} {...raw(data)} />

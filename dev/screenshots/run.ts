@@ -26,7 +26,7 @@ const TOURS = [
   tourRoom,
 ];
 
-const stack = { directory: '.dev/screenshots', ports: portsAt(200), keepData: false };
+const stack = { directory: 'build/stacks/screenshots', ports: portsAt(200), keepData: false };
 
 async function photograph(size: string, viewport: ViewportSize): Promise<void> {
   const browser = await launchChromium(FAKE_DEVICES);

@@ -16,7 +16,7 @@ const METRO_PORT = 8081;
 const SERVER_SOURCES = ['common', 'web', 'functions/src'];
 const SAVES_SETTLE_MS = 200;
 
-const stack = { directory: '.dev/local', ports: portsAt(0), keepData: true };
+const stack = { directory: 'build/stacks/dev', ports: portsAt(0), keepData: true };
 
 const startMetro = () =>
   startProgram({

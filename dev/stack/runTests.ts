@@ -7,7 +7,7 @@ import { findChromium } from './prerequisites';
 import { onStop, runWithServices, stopAndExit } from './services';
 import { startStack } from './startStack';
 
-const stack = { directory: '.dev/test', ports: portsAt(100), keepData: false };
+const stack = { directory: 'build/stacks/test', ports: portsAt(100), keepData: false };
 
 // The second group shares one server, whose clock its tests move, so they take turns. Its apps
 // would go on retrying their last requests, which Jest need not wait for.

@@ -77,13 +77,12 @@ async function buildPage(name: PageName, directory: string, options: PageOptions
   });
   await Promise.all(outputFiles.map((file) => writeCompressed(file.path, file.text)));
 
-  const smallestFirst = outputFiles.sort((a, b) => a.contents.length - b.contents.length);
-  const scripts = smallestFirst.map((file) => `/assets/${path.basename(file.path)}`);
-  const script = scripts.find((address) => address.startsWith(`/assets/${name}-`));
+  const script = outputFiles
+    .map((file) => `/assets/${path.basename(file.path)}`)
+    .find((address) => address.startsWith(`/assets/${name}-`));
 
   const parts = {
     script,
-    preloads: scripts.filter((address) => address !== script),
     css: await bundleToText(`web/${name}/${name}.css`),
     inlineScript: page.inlineScript ? await bundleToText(page.inlineScript) : '',
     firestoreOrigin: options.firestoreOrigin,

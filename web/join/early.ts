@@ -1,5 +1,6 @@
 // Inlined in the page, so that it runs a round trip or two before any script that is fetched.
 
+import { ignore } from '@farline/common/ignore';
 import { findRoomSlug } from '@farline/common/links';
 
 import { postCall } from './postCall';
@@ -17,6 +18,10 @@ window.early = {
   description: slug ? postCall('describeRoom', { slug }) : null,
   joinPressed: false,
 };
+
+// Opens the connection that Firestore will use. A preconnect link is ignored in private windows.
+const firestore = document.currentScript?.dataset.firestore ?? '';
+fetch(firestore, { method: 'HEAD', mode: 'no-cors', credentials: 'include' }).catch(ignore);
 
 window.addEventListener('submit', (event) => {
   event.preventDefault();

@@ -73,9 +73,13 @@ export function watchLinkHealth(link: PeerLink, onChange: (was: Health) => void)
     if (!cutOff && sample.packetsReceived === audioPackets) link.say({ type: 'ping' });
     audioPackets = sample.packetsReceived;
 
-    if (!cutOff) stopTrying();
+    if (!cutOff && health.status === 'reconnecting') {
+      link.pauseVideo(false);
+      stopTrying();
+    }
 
     if (cutOff && health.status === 'connected') {
+      link.pauseVideo(true);
       link.restart();
       keepTrying(FIRST_RECONNECTION_RETRY_MS, 'gone');
     }

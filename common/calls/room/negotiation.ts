@@ -1,5 +1,6 @@
 import type { Candidate, PeerSignal } from '../../api/seats';
 import type { PeerConnection } from '../webRtc';
+import { inOneStream, withFewCodecs } from './sdp';
 
 /** Candidates come in bursts, and each signal is a function call. */
 const CANDIDATE_BATCH_MS = 15;
@@ -19,9 +20,6 @@ export interface Negotiation {
   sendWith(send: (signal: PeerSignal) => void): void;
   stop(): void;
 }
-
-/** Tracks are added without a stream, and a receiver keeps lips in time only within a stream. */
-const inOneStream = (sdp: string) => sdp.replace(/msid:- /g, 'msid:peer ');
 
 export function createNegotiation(
   connection: PeerConnection,
@@ -45,7 +43,9 @@ export function createNegotiation(
     unsentDescription = null;
     unsentCandidates = [];
 
-    return type === 'offer' ? { type, round, sdp, firstRound } : { type, round, sdp };
+    return type === 'offer'
+      ? { type, round, sdp: withFewCodecs(sdp), firstRound }
+      : { type, round, sdp };
   }
 
   function flush(): void {
@@ -67,7 +67,7 @@ export function createNegotiation(
   async function describeSelf(type: 'offer' | 'answer', { sdp = '' }: { sdp?: string }) {
     await connection.setLocalDescription({ type, sdp });
     unsentDescription = type;
-    flushSoon();
+    flush();
   }
 
   async function addCandidates(batch: Candidates): Promise<void> {

@@ -1,5 +1,11 @@
 import type { LocalMediaState } from '../localMedia';
-import { sendTrack, type PeerConnection, type Track, type Transceiver } from '../webRtc';
+import {
+  sendTrack,
+  type Encoding,
+  type PeerConnection,
+  type Track,
+  type Transceiver,
+} from '../webRtc';
 import type { Presence } from './peerMessages';
 
 /** With audio and packet overhead, one person's whole upload then stays under 2.5 Mbit/s. */
@@ -51,11 +57,11 @@ export async function sendMedia(connection: PeerConnection, outgoing: Outgoing):
   await Promise.all(sending);
 }
 
-export async function limitVideo(connection: PeerConnection, outgoing: Outgoing): Promise<void> {
+export async function limitVideo(connection: PeerConnection, limits: Encoding): Promise<void> {
   const sender = transceiverFor(connection, 'video')?.sender;
   const parameters = sender?.getParameters();
   if (!sender || !parameters?.encodings[0]) return;
 
-  Object.assign(parameters.encodings[0], outgoing.videoLimits);
+  Object.assign(parameters.encodings[0], limits);
   await sender.setParameters(parameters);
 }

@@ -26,6 +26,8 @@ export interface PeerLink {
   /** True for an offer from a connection that has replaced the one that this link answered. */
   isOutdatedBy(signal: PeerSignal): boolean;
   send(outgoing: Outgoing): void;
+  /** Resuming sends a whole picture at once. Unasked, the receiver would wait 3 s for one. */
+  pauseVideo(paused: boolean): void;
   restart(): void;
   close(): void;
 }
@@ -41,6 +43,7 @@ export function createPeerLink(
 
   let listeners: LinkListeners | null = null;
   let outgoing: Outgoing | null = null;
+  let videoPaused = false;
   let closed = false;
 
   const say = openPeerChannel(connection, (message) => listeners?.onMessage(message));
@@ -51,13 +54,13 @@ export function createPeerLink(
   });
 
   /** A step that fails leaves the link without traffic, which the next restart makes good. */
-  function step(work: () => Promise<void>): void {
+  function step(work?: () => Promise<void>): void {
     inTurn(async () => {
       if (closed) return;
 
-      await work();
+      await work?.();
       listeners?.onChange();
-      if (outgoing) await limitVideo(connection, outgoing);
+      if (outgoing) await limitVideo(connection, { ...outgoing.videoLimits, active: !videoPaused });
     }).catch(ignore);
   }
 
@@ -102,6 +105,11 @@ export function createPeerLink(
       outgoing = next;
       say({ type: 'presence', presence: next.presence });
       step(() => sendMedia(connection, next));
+    },
+
+    pauseVideo(paused) {
+      videoPaused = paused;
+      step();
     },
 
     restart() {

@@ -41,13 +41,19 @@ describe('someone whose network drops', () => {
     expect(tileNotice(aunt.peer('Grandson'))).toBe('reconnecting');
   });
 
+  test('is sent no video meanwhile, so that it resumes with a whole picture', async () => {
+    const { aunt } = await dropFor(5000);
+
+    expect(aunt.connections.at(-1).sending('video')).toBeNull();
+  });
+
   test('stays in the call if it returns within 15 seconds', async () => {
     const { aunt, grandson } = await dropFor(14_000);
 
     grandson.setOnline(true);
     await wait(20_000);
 
-    expect(aunt.peer('Grandson').status).toBe('connected');
+    expect(aunt.sees('Grandson')).toBe('front camera');
   });
 
   test('keeps the call’s timer running', async () => {

@@ -29,14 +29,27 @@ function counterFor(deps: Deps, limit: RateLimit, who: Limited, window: number) 
       );
 }
 
-/** Counts one use and refuses those past the limit. It takes no lock, so refusal stays quick. */
-export async function enforceRateLimit(deps: Deps, limit: RateLimit, who: Limited): Promise<void> {
+/** It takes no lock, so refusal stays quick. */
+export function rateLimiter(deps: Deps, limit: RateLimit, who: Limited) {
   const window = Math.floor(deps.clock.now() / limit.windowMs);
   const counter = counterFor(deps, limit, who, window);
   const expiresAt = Timestamp.fromMillis((window + 1) * limit.windowMs);
 
-  await counter.set({ count: FieldValue.increment(1), expiresAt }, { merge: true });
-  const count = (await counter.get()).data()?.count ?? 0;
+  return {
+    countUse: () => counter.set({ count: FieldValue.increment(1), expiresAt }, { merge: true }),
 
-  if (count > limit.most) throw new Refusal('too-many-requests');
+    async refuseIfExceeded(): Promise<void> {
+      const count = (await counter.get()).data()?.count ?? 0;
+
+      if (count > limit.most) throw new Refusal('too-many-requests');
+    },
+  };
+}
+
+/** Counts one use, and refuses those past the limit. */
+export async function enforceRateLimit(deps: Deps, limit: RateLimit, who: Limited): Promise<void> {
+  const limiter = rateLimiter(deps, limit, who);
+
+  await limiter.countUse();
+  await limiter.refuseIfExceeded();
 }

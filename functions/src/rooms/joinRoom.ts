@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { RequestOf } from '@farline/common/api';
 import type { Room, User } from '@farline/common/api/documents';
 import { Refusal } from '@farline/common/api/errors';
 import { ROOM_CAPACITY, SEAT_LEASE_MS } from '@farline/common/api/limits';
@@ -7,7 +8,8 @@ import type { PeerSignal, Person } from '@farline/common/api/seats';
 
 import { roomsIn } from '../core/collections';
 import { displayNameOf } from '../accounts/displayName';
-import type { Handler } from '../core/handlers';
+import type { Deps } from '../core/deps';
+import type { Caller, Handler } from '../core/handlers';
 import { requireLiveUser } from '../core/liveUser';
 import { changeSeating, vacate, type SeatingDraft } from './changeSeating';
 import { findRoom } from './findRoom';
@@ -50,21 +52,29 @@ function announce(draft: SeatingDraft, from: Seat, offer: PeerSignal | null): vo
   }
 }
 
-export const joinRoom: Handler<'joinRoom'> = async (deps, request, caller) => {
-  const { slug, mailboxId, previousToken } = request;
-  const [room, user, mailbox] = await Promise.all([
-    findRoom(deps, slug, caller),
-    caller.identity && requireLiveUser(deps, caller),
-    mailboxAt(deps, mailboxId).get(),
-  ]);
+async function identify(deps: Deps, request: RequestOf<'joinRoom'>, caller: Caller) {
+  const { identity } = caller;
 
-  const name = request.name ?? (user && (await displayNameOf(deps, user.id)));
+  const [room, user, name, mailbox] = await Promise.all([
+    findRoom(deps, request.slug, caller),
+    identity && requireLiveUser(deps, caller),
+    request.name ?? (identity && displayNameOf(deps, identity.userId)),
+    mailboxAt(deps, request.mailboxId).get(),
+  ]);
   if (name === null) throw new Refusal('invalid-input', 'A guest needs a name.');
 
-  const role = roleOf(user, room);
+  return { room, user, name, mailbox, role: roleOf(user, room) };
+}
+
+export const joinRoom: Handler<'joinRoom'> = async (deps, request, caller) => {
+  const { slug, mailboxId, previousToken } = request;
   const previous = previousToken ? readRoomToken(deps, previousToken) : null;
 
-  return changeSeating(deps, slug, async (draft, transaction) => {
+  // These reads run while the transaction reads the seats.
+  const identifying = identify(deps, request, caller);
+
+  const seating = changeSeating(deps, slug, async (draft, transaction) => {
+    const { room, user, name, mailbox, role } = await identifying;
     const now = deps.clock.now();
 
     const repeated = draft.seats.find((seat) => seat.mailboxId === mailboxId && !seat.held);
@@ -95,4 +105,8 @@ export const joinRoom: Handler<'joinRoom'> = async (deps, request, caller) => {
 
     return leaseFor(deps, slug, draft, seat);
   });
+
+  const [lease] = await Promise.all([seating, identifying]);
+
+  return lease;
 };

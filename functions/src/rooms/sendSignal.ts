@@ -1,5 +1,5 @@
 import type { Handler } from '../core/handlers';
-import { enforceRateLimit } from '../core/rateLimit';
+import { rateLimiter } from '../core/rateLimit';
 import { requireRoomToken } from './leases';
 import { stamp } from './mailboxes';
 import { findSeat, readSeating, requireSeat } from './seats';
@@ -9,10 +9,8 @@ export const SIGNALS = { name: 'sendSignal', most: 300, windowMs: 60_000 };
 
 export const sendSignal: Handler<'sendSignal'> = async (deps, request) => {
   const { slug, seatId } = requireRoomToken(deps, request.token);
-  const [{ seats }] = await Promise.all([
-    readSeating(deps, slug),
-    enforceRateLimit(deps, SIGNALS, { subject: seatId }),
-  ]);
+  const limiter = rateLimiter(deps, SIGNALS, { subject: seatId });
+  const [{ seats }] = await Promise.all([readSeating(deps, slug), limiter.refuseIfExceeded()]);
 
   const from = requireSeat(seats, seatId);
   const to = findSeat(seats, request.to);
@@ -23,6 +21,9 @@ export const sendSignal: Handler<'sendSignal'> = async (deps, request) => {
   const signal = { type: 'peer', from: from.person, signal: request.signal } as const;
   const { ref, data } = stamp(deps, { to, from, signal });
   await ref.create(data);
+
+  // Counted afterwards, because a picture is waiting for this signal.
+  await limiter.countUse();
 
   return null;
 };

@@ -100,8 +100,9 @@ export class FakeConnection extends Listened {
   /** The label of the device whose sound or picture goes out. */
   sending(kind) {
     const { direction, sender } = this.transceivers.find((one) => one.receiver.track.kind === kind);
+    const isOn = sender.getParameters().encodings[0].active && sender.track?.enabled;
 
-    return direction === 'sendrecv' && sender.track?.enabled ? sender.track.label : null;
+    return direction === 'sendrecv' && isOn ? sender.track.label : null;
   }
 
   hasPath() {
