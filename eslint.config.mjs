@@ -40,7 +40,7 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
-  { files: ['bench/lab/probe.js'], languageOptions: { globals: globals.browser } },
+  { files: ['bench/**/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],

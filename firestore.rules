@@ -57,13 +57,13 @@ service cloud.firestore {
     }
 
     function isBlockEntry(userId, id, data) {
-      return hasExactly(data, ['id', 'userId', 'phoneE164', 'blockedUserId', 'blockedEmail', 'createdAt', 'updatedAt'])
+      return hasExactly(data, ['id', 'userId', 'phoneE164', 'blockedUserId', 'blockedName', 'createdAt', 'updatedAt'])
         && data.id == id
         && data.userId == userId
         && data.createdAt is int
         && (
-          (isPhone(data.phoneE164) && data.blockedUserId == null && data.blockedEmail == null)
-          || (data.phoneE164 == null && isShortText(data.blockedUserId, 128) && isShortText(data.blockedEmail, 254))
+          (isPhone(data.phoneE164) && data.blockedUserId == null && data.blockedName == null)
+          || (data.phoneE164 == null && isShortText(data.blockedUserId, 128) && isShortText(data.blockedName, 254))
         );
     }
 

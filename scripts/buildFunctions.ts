@@ -15,6 +15,14 @@ const DIRECTORY = 'functions/lib';
 
 runScript(async () => {
   const { firebase } = readAppSettings(appSettings);
+  const { GCLOUD_PROJECT: target = firebase.projectId } = process.env;
+
+  if (target !== firebase.projectId) {
+    throw new Error(
+      `This deploys to ${target}, but app.settings.json names ${firebase.projectId}.`
+    );
+  }
+
   const envFile = `functions/.env.${firebase.projectId}`;
   checkSettings(envFile, publicSettings, parseEnv(await readFile(envFile, 'utf8')));
 

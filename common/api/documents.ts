@@ -120,7 +120,8 @@ export interface BlockEntry {
   userId: string;
   phoneE164: string | null;
   blockedUserId: string | null;
-  blockedEmail: string | null;
+  /** The user's email or display name, for the list. */
+  blockedName: string | null;
   createdAt: number;
 }
 

@@ -14,6 +14,7 @@ export const ringingRequests = {
   /** Declines, cancels or hangs up, according to the call's state and who asks. */
   endAppCall: z.object({ callId: id, deviceId }),
   markCallsSeen: nothing,
+  forgetDevice: z.object({ userId: id, deviceId, pushToken: z.string().max(4096) }),
 };
 
 export interface RingingReplies {
@@ -25,6 +26,7 @@ export interface RingingReplies {
   answerAppCall: null;
   endAppCall: null;
   markCallsSeen: null;
+  forgetDevice: null;
 }
 
 /** What a push says of an incoming call. It is only a hint: the call record decides. */

@@ -60,7 +60,10 @@ export function createLocalMedia(platform: MediaPlatform): LocalMedia {
 
   function keep(device: Device, capture: Capture | undefined): void {
     if (!capture) return;
-    if (released || !wanted[device] || store.getState()[device]) return capture.release();
+    if (released || !wanted[device]) return capture.release();
+
+    // Of two captures of one device, Safari silences the earlier.
+    if (store.getState()[device]) drop(device);
 
     if (device === 'microphone') capture.track.enabled = !store.getState().muted;
     store.setState({ [device]: capture });

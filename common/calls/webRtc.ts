@@ -44,7 +44,6 @@ export interface Configuration {
 
 export interface PeerConnection {
   readonly connectionState: string;
-  readonly iceGatheringState: string;
   readonly localDescription: { sdp: string } | null;
 
   addTransceiver(kind: 'audio' | 'video', init: { direction: 'sendrecv' }): Transceiver;

@@ -1,4 +1,5 @@
 import { ICON_STROKE, iconPaths, type IconName } from '@farline/common/theme';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
@@ -8,7 +9,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color, size = 28 }: IconProps) {
+export const Icon = memo(function Icon({ name, color, size = 28 }: IconProps) {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -23,4 +24,4 @@ export function Icon({ name, color, size = 28 }: IconProps) {
       </Svg>
     </View>
   );
-}
+});

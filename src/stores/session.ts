@@ -8,6 +8,7 @@ import type { SignedInUser } from '@/services/auth/auth';
 import { loadAccount, type Account } from './account/account';
 import { connectAccount } from './account/connectAccount';
 import { newId } from './newId';
+import { endPushRegistration, forgetStaleRegistrations } from './pushRegistration';
 import type { Shell } from './shell';
 
 interface SessionState {
@@ -46,10 +47,12 @@ export function createSession(shell: Shell) {
     await shell.deviceLoaded;
 
     device.setState(({ id }) => ({ id: id || newId() }));
+    void forgetStaleRegistrations(shell);
     await show(device.getState().lastUser);
   });
 
   const stopWatchingUser = services.auth.watchUser((user) => void inTurn(() => show(user)));
+  const stopWatchingNetwork = connectivity.subscribe(() => void forgetStaleRegistrations(shell));
 
   return {
     store,
@@ -58,12 +61,8 @@ export function createSession(shell: Shell) {
     whenStarted: () => started.then(() => store.getState().account),
 
     async signOut(account: Account): Promise<void> {
-      // A push that still arrives finds nobody signed in, and is dismissed.
-      if (connectivity.getState().online) {
-        await account.records.setDeviceToken(device.getState().id, null).catch(ignore);
-      }
-
       await forget(account);
+      endPushRegistration(shell);
     },
 
     async deleteAccount(account: Account, password: string): Promise<void> {
@@ -79,6 +78,7 @@ export function createSession(shell: Shell) {
 
     stop(): void {
       stopWatchingUser();
+      stopWatchingNetwork();
       disconnect?.();
     },
   };

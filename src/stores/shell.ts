@@ -1,3 +1,4 @@
+import type { RequestOf } from '@farline/common/api';
 import type { TFunction } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 
@@ -12,6 +13,9 @@ interface DeviceState {
   /** Lets the app start signed in, without waiting for Auth to reach the network. */
   lastUser: SignedInUser | null;
   roomToken: string | null;
+  /** Whose calls are pushed to this device, and whose should no longer be. */
+  registration: RequestOf<'forgetDevice'> | null;
+  staleRegistrations: RequestOf<'forgetDevice'>[];
 }
 
 export interface Toast {
@@ -27,7 +31,13 @@ export function createShell(services: Services, t: TFunction) {
   return {
     services,
     t,
-    device: deviceCache.store<DeviceState>('state', { id: '', lastUser: null, roomToken: null }),
+    device: deviceCache.store<DeviceState>('state', {
+      id: '',
+      lastUser: null,
+      roomToken: null,
+      registration: null,
+      staleRegistrations: [],
+    }),
     deviceLoaded: deviceCache.loaded(),
     connectivity: createStore(() => ({ online: true })),
     toasts,

@@ -98,7 +98,7 @@ test('the Calls tab says when calls cannot ring', async () => {
 
   await launchAs(await newUser());
 
-  await expect(texts).toBecome(showing(/Calls cannot ring/, 'Let calls ring'));
+  await expect(texts).toBecome(showing(/Calls cannot ring/, 'Allow'));
 });
 
 test('a link pasted inside a message opens its room', async () => {

@@ -4,15 +4,17 @@ import { TEST_PASSWORD } from '../../dev/seed/testUser';
 import { addContact } from '../support/app/contacts';
 import { launchAs, signIn } from '../support/app/phone';
 import { control, find, press, showing, texts, type } from '../support/app/screen';
+import { setOnline } from '../support/app/uplink';
 import { eventually } from '../support/eventually';
 import { documentsOf, newRenter, newUser, outside } from '../support/runningStack';
 
 describe('signing out', () => {
-  async function signOutWithContact() {
+  async function signOutWithContact({ online = true } = {}) {
     const user = await launchAs(await newUser());
     await addContact('Plumber');
     await eventually('a token', async () => (await documentsOf(user, 'deviceTokens')).length);
 
+    setOnline(online);
     await press('Settings', 'Sign out', 'Sign out now');
     await find('I am new');
 
@@ -39,7 +41,15 @@ describe('signing out', () => {
   test('removes this device’s push tokens', async () => {
     const user = await signOutWithContact();
 
-    expect(await documentsOf(user, 'deviceTokens')).toEqual([]);
+    await expect(() => documentsOf(user, 'deviceTokens')).toBecome([]);
+  });
+
+  test('while offline removes them once the network is back', async () => {
+    const user = await signOutWithContact({ online: false });
+
+    setOnline(true);
+
+    await expect(() => documentsOf(user, 'deviceTokens')).toBecome([]);
   });
 });
 

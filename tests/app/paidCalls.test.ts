@@ -5,8 +5,9 @@ import { TEST_NUMBERS } from '../../dev/phone-network/testNumbers';
 import { createDevBilling } from '../../dev/store/devBilling';
 import { callFromDialer, enterNumber, newUserCalls, pastCall } from '../support/app/dialing';
 import { hardware } from '../support/app/hardware';
-import { launchAs } from '../support/app/phone';
+import { closeApp, launchApp, launchAs } from '../support/app/phone';
 import { find, press, showing, texts } from '../support/app/screen';
+import { setOnline } from '../support/app/uplink';
 import {
   advance,
   documentsOf,
@@ -125,6 +126,17 @@ test('a pasted extension is sent after the answer', async () => {
   await newUserCalls(`${TEST_NUMBERS.echo} ext. 204`);
 
   await expect(latestOutsideCall).toBecome(expect.objectContaining({ digits: '204' }));
+});
+
+test('a call that outlived its app is ended at the next launch', async () => {
+  const user = await newUserCalls(TEST_NUMBERS.echo);
+  setOnline(false);
+  await closeApp();
+  setOnline(true);
+
+  launchApp(user);
+
+  await expect(latestOutsideCall).toBecome(expect.objectContaining({ state: 'ended' }));
 });
 
 describe('topping up', () => {

@@ -54,6 +54,18 @@ test('a Join pressed before the scripts have loaded still joins', async () => {
   await expect(text(page, 'Waiting for Grandma')).toAppear();
 });
 
+test.each([
+  ['join', 'You are offline'],
+  ['mailboxes', 'The connection was lost'],
+])('a %s script that fails to load is reported', async (script, message) => {
+  const page = await newTab();
+  await page.route(`**/assets/${script}-*`, (route) => route.abort());
+
+  await page.goto((await newRoom()).link);
+
+  await expect(text(page, message)).toAppear();
+});
+
 test('a link with a full stop and tracking parameters opens its room', async () => {
   const room = await newRoom();
 

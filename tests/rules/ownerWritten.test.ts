@@ -21,7 +21,7 @@ const VALID = {
     id: 'main',
     phoneE164: '+12025550199',
     blockedUserId: null,
-    blockedEmail: null,
+    blockedName: null,
     createdAt: 1,
   },
   settings: { ...synced, ...DEFAULT_TOGGLES, displayName: '👵'.repeat(40) },

@@ -36,6 +36,7 @@ const SERVER_ONLY = [
   'receipts/one',
   'abandonedCalls/one',
   'seatings/one',
+  'vacatedSeats/one',
   'mailboxes/one',
   'rateLimits/one',
   'rateSettings/tablesInUse',

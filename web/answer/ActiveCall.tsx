@@ -53,6 +53,14 @@ export function ActiveCall({ call, caller, words }: CallProps & { caller: string
   const { muted } = useStore(call.media.store);
   const [keypad, setKeypad] = useState(false);
 
+  // A reload cannot bring the call back, so the browser asks first.
+  useEffect(() => {
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+
+    return () => window.removeEventListener('beforeunload', ask);
+  }, []);
+
   return (
     <main class="call">
       <div role="status">

@@ -34,7 +34,6 @@ export function Desk({ desk, email, words, onSignOut }: DeskProps) {
       <main class="call incoming">
         <Caller number={ringing.peer} words={words}>
           <p role="alert">{words.call.incoming}</p>
-          {error && <p class="notice">{words.errors[error]}</p>}
         </Caller>
 
         <div class="controls">

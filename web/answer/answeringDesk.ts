@@ -1,9 +1,12 @@
 import type { CallRecord } from '@farline/common/api/documents';
-import { errorCodeOf, type ErrorCode } from '@farline/common/api/errors';
+import type { ErrorCode } from '@farline/common/api/errors';
+import { NUMBER_RING_MS } from '@farline/common/api/limits';
 import { paths } from '@farline/common/api/paths';
 import { createCallRecords } from '@farline/common/backend/callRecords';
 import { createFunctionCaller } from '@farline/common/backend/functionCalls';
+import { retryWhileOffline } from '@farline/common/backend/retry';
 import { createPhoneCall, type PhoneCall } from '@farline/common/calls/phone/phoneCall';
+import { ignore } from '@farline/common/ignore';
 import type { FirebaseApp } from 'firebase/app';
 import { doc, getFirestore, onSnapshot } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
@@ -39,6 +42,21 @@ export function openAnsweringDesk(app: FirebaseApp, userId: string) {
     error: null,
   }));
 
+  let lastRungId: string | undefined;
+  let ringTimer: number | undefined;
+
+  function showRinging(calls: CallRecord[]): void {
+    const ringing = calls.find(({ type }) => type === 'pstn_in');
+    if (ringing?.id === lastRungId) return;
+
+    lastRungId = ringing?.id;
+    store.setState(ringing ? { ringing, error: null } : { ringing: null });
+
+    // The server ends the ring. The timer is for a page that loses its network meanwhile.
+    clearTimeout(ringTimer);
+    ringTimer = window.setTimeout(() => store.setState({ ringing: null }), NUMBER_RING_MS);
+  }
+
   const subscriptions = [
     browserNetwork.watchOnline((online) => store.setState({ online })),
 
@@ -49,9 +67,7 @@ export function openAnsweringDesk(app: FirebaseApp, userId: string) {
       () => store.setState({ allowed: false })
     ),
 
-    services.records.watchIncoming((calls) =>
-      store.setState({ ringing: calls.find(({ type }) => type === 'pstn_in') ?? null })
-    ),
+    services.records.watchIncoming(showRinging),
   ];
 
   return {
@@ -72,10 +88,13 @@ export function openAnsweringDesk(app: FirebaseApp, userId: string) {
       await call.answer(id, 'browser');
     },
 
-    decline: ({ id }: CallRecord) =>
-      services
-        .call('endPhoneCall', { callId: id, deviceId: services.deviceId })
-        .catch((error: unknown) => store.setState({ error: errorCodeOf(error) })),
+    decline({ id }: CallRecord): void {
+      const request = { callId: id, deviceId: services.deviceId };
+      store.setState({ ringing: null });
+
+      // If this never arrives, the call rings out at the server.
+      retryWhileOffline(() => services.call('endPhoneCall', request)).catch(ignore);
+    },
 
     close(): void {
       store.getState().active?.call.close();

@@ -3,7 +3,9 @@
 import { ignore } from '@farline/common/ignore';
 import { findRoomSlug } from '@farline/common/links';
 
+import { readPageData } from '../shared/pageData';
 import { postCall } from './postCall';
+import type { JoinWords } from './words';
 
 declare global {
   interface Window {
@@ -23,7 +25,21 @@ window.early = {
 const firestore = document.currentScript?.dataset.firestore ?? '';
 fetch(firestore, { method: 'HEAD', mode: 'no-cors', credentials: 'include' }).catch(ignore);
 
+let scriptFailed = false;
+
+function noteFailure({ target }: Event): void {
+  const problem = document.getElementById('problem');
+  if (!(target instanceof HTMLScriptElement) || !problem) return;
+
+  scriptFailed = true;
+  problem.textContent = readPageData<JoinWords>().words.errors.offline;
+}
+
+window.addEventListener('error', noteFailure, { capture: true });
+
 window.addEventListener('submit', (event) => {
   event.preventDefault();
+  if (scriptFailed) location.reload();
+
   window.early.joinPressed = true;
 });

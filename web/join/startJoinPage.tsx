@@ -20,7 +20,6 @@ interface MailboxModule {
 
 export function startJoinPage(mailboxModule: Promise<MailboxModule>): void {
   const { words, firebase } = readPageData<JoinWords>();
-  const { slug, description, joinPressed } = window.early;
 
   if (!canMakeCalls()) {
     document.body.replaceChildren();
@@ -28,6 +27,7 @@ export function startJoinPage(mailboxModule: Promise<MailboxModule>): void {
     return render(<Unsupported words={words} />, document.body);
   }
 
+  const { slug, description, joinPressed } = window.early;
   const call = createRoomCall(
     {
       call: callAsGuest,
@@ -48,7 +48,11 @@ export function startJoinPage(mailboxModule: Promise<MailboxModule>): void {
 
   void call.open(asked);
 
+  mailboxModule.catch(call.giveUp);
+
+  // Going back to the page would otherwise restore a visit that has ended.
   window.addEventListener('pagehide', () => call.leave({ holdSeat: true }));
+  window.addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
 
   hydrate(<JoinPage call={call} words={words} />, document.body);
   if (joinPressed) document.querySelector('form')?.requestSubmit();

@@ -68,5 +68,5 @@ export const browserMedia: MediaPlatform = {
 };
 
 export function canMakeCalls(): boolean {
-  return 'RTCPeerConnection' in window && 'mediaDevices' in navigator;
+  return 'RTCPeerConnection' in window && 'mediaDevices' in navigator && 'timeout' in AbortSignal;
 }

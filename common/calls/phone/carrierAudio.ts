@@ -7,7 +7,8 @@ import type { MediaPlatform } from '../media';
 import type { Track } from '../webRtc';
 import { openAudioLine, type AudioLine } from './audioLine';
 
-const RETRY_MS = 3000;
+/** A new try replaces the last, so each needs time to connect on a slow network. */
+const RETRY_MS = 6000;
 
 /** Takes this device's offer to the carrier, and brings back its answer. */
 export type Exchange = (offer: string) => Promise<{ answer: string }>;
@@ -29,6 +30,7 @@ export function createCarrierAudio(options: CarrierAudioOptions) {
   let line: AudioLine | null = null;
   let established = false;
   let closed = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let stopReconnecting: (() => void) | null = null;
 
   const microphone = () => media.store.getState().microphone?.track ?? null;
@@ -53,18 +55,22 @@ export function createCarrierAudio(options: CarrierAudioOptions) {
   }
 
   // A try that fails is followed by another, until the time is up.
-  const reconnect = () => void connect(options.exchangeAgain).catch(ignore);
+  function reconnect(): void {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(reconnect, RETRY_MS);
+    connect(options.exchangeAgain).catch(ignore);
+  }
 
   function setConnected(connected: boolean): void {
     if (connected) return stopReconnecting?.();
     if (closed || !established || stopReconnecting) return;
 
-    const retryTimer = setInterval(reconnect, RETRY_MS);
+    retryTimer = setTimeout(reconnect, 0);
     const giveUpTimer = setTimeout(options.onLost, RECONNECT_MS);
     options.onReconnecting(true);
 
     stopReconnecting = () => {
-      clearInterval(retryTimer);
+      clearTimeout(retryTimer);
       clearTimeout(giveUpTimer);
       stopReconnecting = null;
       options.onReconnecting(false);

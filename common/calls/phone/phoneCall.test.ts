@@ -8,7 +8,7 @@ afterEach(() => jest.clearAllTimers());
 
 const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
-function dial({ postDial = '', prompts } = {}) {
+function dial({ postDial = '', prompts, replyMs = 50, incoming = false } = {}) {
   const device = createFakeDevice(prompts);
   const requests = [];
   let report;
@@ -20,12 +20,12 @@ function dial({ postDial = '', prompts } = {}) {
     async call(name, request) {
       if (!device.host.online) throw new Refusal('offline');
       requests.push({ name, ...request });
-      await new Promise((reply) => setTimeout(reply, 50));
+      await new Promise((reply) => setTimeout(reply, replyMs));
 
       return { callId: 'call', answer: 'answer' };
     },
   });
-  void call.place({}, postDialSteps(postDial));
+  void (incoming ? call.answer('call', 'app') : call.place({}, postDialSteps(postDial)));
 
   return {
     ...device,
@@ -38,7 +38,7 @@ function dial({ postDial = '', prompts } = {}) {
 
 async function connect(options?) {
   const line = dial(options);
-  await wait(100);
+  await wait(options?.replyMs ?? 100);
   line.serverSays({ status: 'answered' });
 
   return line;
@@ -85,7 +85,24 @@ test('hanging up with no network frees the microphone at once', async () => {
   expect(line.openDevices()).toEqual([]);
 });
 
+test('an answer that fails here is ended at the server', async () => {
+  const line = dial({ incoming: true, prompts: { microphone: 'refused' } });
+
+  await wait(100);
+
+  expect(line.asked('endPhoneCall')).toHaveLength(1);
+});
+
 describe('a dropped network', () => {
+  test('is made good also when the new one is slow', async () => {
+    const line = await connect({ replyMs: 4000 });
+
+    line.moveToNewAddress({ reported: true });
+    await wait(20_000);
+
+    expect(line.state()).toMatchObject({ phase: 'talking', reconnecting: false });
+  });
+
   test('that returns within 15 seconds keeps the call', async () => {
     const line = await connect();
     line.setOnline(false);

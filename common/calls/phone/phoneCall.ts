@@ -145,6 +145,11 @@ export function createPhoneCall(services: PhoneCallServices): PhoneCall {
     else stopFollowing = records.watch(id, onRecord);
   }
 
+  const retryUntilEnded = <Reply>(request: () => Promise<Reply>) =>
+    retryWhileOffline(() =>
+      isIn('ended') ? Promise.reject(new Refusal('call-ended')) : request()
+    );
+
   async function start(exchange: Exchange): Promise<void> {
     try {
       await media.requireMicrophone();
@@ -163,11 +168,7 @@ export function createPhoneCall(services: PhoneCallServices): PhoneCall {
 
     place: (request, postDial) =>
       start(async (offer) => {
-        const placed = await retryWhileOffline(() => {
-          if (isIn('ended')) throw new Refusal('call-ended');
-
-          return call('placeCall', { ...request, offer });
-        });
+        const placed = await retryUntilEnded(() => call('placeCall', { ...request, offer }));
 
         afterAnswer = postDial;
         follow(placed.callId);
@@ -175,13 +176,13 @@ export function createPhoneCall(services: PhoneCallServices): PhoneCall {
         return placed;
       }),
 
-    answer: (id, device) =>
-      start(async (offer) => {
-        const answered = await call('answerPhoneCall', { callId: id, deviceId, device, offer });
-        follow(id);
+    answer(id, device) {
+      follow(id);
 
-        return answered;
-      }),
+      return start((offer) =>
+        retryUntilEnded(() => call('answerPhoneCall', { callId, deviceId, device, offer }))
+      );
+    },
 
     close() {
       hangUp();

@@ -1,10 +1,9 @@
 import { RECONNECT_MS } from '../../api/limits';
 import { ignore } from '../../ignore';
-import type { PeerLink } from './peerLink';
+import { RESTART_MS, type PeerLink } from './peerLink';
 import { createTrafficJudge, sampleTraffic, TRAFFIC_CHECK_MS } from './traffic';
 
 const FIRST_CONNECTION_RETRY_MS = 6000;
-const FIRST_RECONNECTION_RETRY_MS = 1500;
 const SLOWEST_RETRY_MS = 20_000;
 
 export interface Health {
@@ -74,14 +73,13 @@ export function watchLinkHealth(link: PeerLink, onChange: (was: Health) => void)
     audioPackets = sample.packetsReceived;
 
     if (!cutOff && health.status === 'reconnecting') {
-      link.pauseVideo(false);
+      link.sendWholePicture();
       stopTrying();
     }
 
     if (cutOff && health.status === 'connected') {
-      link.pauseVideo(true);
-      link.restart();
-      keepTrying(FIRST_RECONNECTION_RETRY_MS, 'gone');
+      if (!link.isRestarting()) link.restart();
+      keepTrying(RESTART_MS, 'gone');
     }
 
     update({ status: cutOff ? 'reconnecting' : 'connected', speaking, weak });

@@ -1,3 +1,4 @@
+import { RECONNECT_MS } from '../../api/limits';
 import type { IceServer, PeerSignal, Person } from '../../api/seats';
 import type { LocalMedia } from '../localMedia';
 import type { MediaPlatform } from '../media';
@@ -48,6 +49,9 @@ export function createMesh(options: MeshOptions) {
   // Someone who vanished may come back by renewing their seat. Someone who left never does.
   const absentSince = new Map<string, number>();
 
+  const clockOffset = self.renewedAt - Date.now();
+  const serverTime = () => Date.now() + clockOffset;
+
   const publish = () => options.onPeers([...members.values()].map(toPeer));
 
   function sendToAll(): void {
@@ -61,9 +65,9 @@ export function createMesh(options: MeshOptions) {
     member?.link.close();
   }
 
-  function remove(seatId: string, lastRenewal: number): void {
+  function remove(seatId: string, since: number): void {
     const member = members.get(seatId);
-    absentSince.set(seatId, lastRenewal);
+    absentSince.set(seatId, since);
     if (!member) return;
 
     disconnect(member);
@@ -82,7 +86,7 @@ export function createMesh(options: MeshOptions) {
   function connect(person: Person, link = newLinkTo(person)): Member {
     const health = watchLinkHealth(link, (was) => {
       const { status } = health.current();
-      if (status === 'gone') return remove(person.seatId, member.person.renewedAt);
+      if (status === 'gone') return remove(person.seatId, serverTime() - RECONNECT_MS);
 
       publish();
       if (status === 'reconnecting' && was.status !== status) options.onCutOff();

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { CallFunction } from '../../backend/functionCalls';
+import { retryWhileOffline } from '../../backend/retry';
 import { sleep } from '../../sleep';
 import { isLive } from '../callStatus';
 import type { RoomState } from './roomState';
@@ -19,7 +20,7 @@ export async function followOwnerRing(
     const token = currentToken();
     const stillAlone = store.getState().peers.length === 0;
 
-    return token && stillAlone ? call(name, { token }) : null;
+    return token && stillAlone ? retryWhileOffline(() => call(name, { token })) : null;
   };
 
   store.setState({ ownerRing: 'ringing' });

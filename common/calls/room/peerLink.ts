@@ -8,6 +8,9 @@ import { limitVideo, sendMedia, type Outgoing } from './outgoing';
 import { openPeerChannel, type SendToPeer } from './peerChannel';
 import type { PeerMessage } from './peerMessages';
 
+/** How long a restart is given to bring the traffic back. */
+export const RESTART_MS = 2500;
+
 export interface LinkListeners {
   sendSignal(signal: PeerSignal): void;
   onMessage(message: PeerMessage): void;
@@ -26,9 +29,11 @@ export interface PeerLink {
   /** True for an offer from a connection that has replaced the one that this link answered. */
   isOutdatedBy(signal: PeerSignal): boolean;
   send(outgoing: Outgoing): void;
-  /** Resuming sends a whole picture at once. Unasked, the receiver would wait 3 s for one. */
-  pauseVideo(paused: boolean): void;
+  /** After an outage, the receiver would wait up to three seconds before it asked for one. */
+  sendWholePicture(): void;
   restart(): void;
+  /** A restart that began a moment ago would only be set back by another. */
+  isRestarting(): boolean;
   close(): void;
 }
 
@@ -43,29 +48,34 @@ export function createPeerLink(
 
   let listeners: LinkListeners | null = null;
   let outgoing: Outgoing | null = null;
-  let videoPaused = false;
+  let roundBeganAt = 0;
   let closed = false;
 
   const say = openPeerChannel(connection, (message) => listeners?.onMessage(message));
 
-  const negotiation = createNegotiation(connection, async () => {
+  function beginRound(): void {
+    roundBeganAt = Date.now();
     connection.setConfiguration(configurationFor(iceServers()));
+  }
+
+  const negotiation = createNegotiation(connection, async () => {
+    beginRound();
     if (outgoing) await sendMedia(connection, outgoing);
   });
 
   /** A step that fails leaves the link without traffic, which the next restart makes good. */
-  function step(work?: () => Promise<void>): void {
+  function step(work: () => Promise<void>): void {
     inTurn(async () => {
       if (closed) return;
 
-      await work?.();
+      await work();
       listeners?.onChange();
-      if (outgoing) await limitVideo(connection, { ...outgoing.videoLimits, active: !videoPaused });
+      if (outgoing) await limitVideo(connection, { ...outgoing.videoLimits, active: true });
     }).catch(ignore);
   }
 
   async function offerAgain(): Promise<void> {
-    connection.setConfiguration(configurationFor(iceServers()));
+    beginRound();
     await negotiation.makeOffer();
   }
 
@@ -107,15 +117,15 @@ export function createPeerLink(
       step(() => sendMedia(connection, next));
     },
 
-    pauseVideo(paused) {
-      videoPaused = paused;
-      step();
-    },
+    // Every step ends with the video on, and an encoder that starts again begins with a key frame.
+    sendWholePicture: () => step(() => limitVideo(connection, { active: false })),
 
     restart() {
       if (role === 'offerer') step(offerAgain);
       else listeners?.sendSignal({ type: 'restart', round: negotiation.round() });
     },
+
+    isRestarting: () => Date.now() - roundBeganAt < RESTART_MS,
 
     close() {
       closed = true;

@@ -34,6 +34,28 @@ describe('joining', () => {
     expect(pictures).toEqual(Array(56).fill('front camera'));
   });
 
+  test('a Join pressed during a short outage goes through after it', async () => {
+    const room = createFakeRoom();
+    const { call, setOnline } = await room.open();
+    setOnline(false);
+    void call.join({ name: 'Aunt' });
+    await wait(2000);
+
+    setOnline(true);
+    await wait(1000);
+
+    expect(room.seated()).toEqual(['Aunt']);
+  });
+
+  test('a room that was deleted meanwhile frees camera and microphone', async () => {
+    const { call, host, openDevices } = await createFakeRoom().open();
+    host.serverRefuses = 'room-not-found';
+
+    await call.join({ name: 'Aunt' });
+
+    expect(openDevices()).toEqual([]);
+  });
+
   test('a join is announced', async () => {
     const { aunt } = await roomOfTwo();
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MediaKind } from '../../api/documents';
-import { errorCodeOf } from '../../api/errors';
+import { errorCodeOf, Refusal } from '../../api/errors';
 import type { RoomDescription } from '../../api/seats';
 import { retryWhileOffline } from '../../backend/retry';
 import { ignore } from '../../ignore';
@@ -29,6 +29,8 @@ export interface RoomCall {
   open(asked?: Promise<RoomDescription>): Promise<void>;
   join(request: JoinRequest): Promise<void>;
   leave(options?: { holdSeat: boolean }): void;
+  /** Ends the visit as a lost connection. */
+  giveUp(): void;
 
   sendChat(text: string): void;
   markChatRead(): void;
@@ -56,6 +58,7 @@ export function createRoomCall(services: RoomServices, slug: string, kind?: Medi
 
   function refuseEntry(error: unknown): void {
     closeEntrance();
+    if (errorCodeOf(error) === 'room-not-found') media.release();
     if (!hasEnded()) store.setState({ phase: 'ready', error: errorCodeOf(error) });
   }
 
@@ -77,7 +80,9 @@ export function createRoomCall(services: RoomServices, slug: string, kind?: Medi
     retryWhileOffline(() => call('leaveRoom', { token, holdSeat })).catch(ignore);
   }
 
-  async function prepare(asked = call('describeRoom', { slug })): Promise<Entrance | null> {
+  const describe = () => retryWhileOffline(() => call('describeRoom', { slug }));
+
+  async function prepare(asked = describe()): Promise<Entrance | null> {
     const room = await asked;
     if (hasEnded()) return null;
 
@@ -97,14 +102,18 @@ export function createRoomCall(services: RoomServices, slug: string, kind?: Medi
     const ready = entrance?.isFresh() ? entrance : await prepare();
     if (!ready) return;
 
-    const lease = await call('joinRoom', {
+    const request = {
       slug,
       name: name ?? null,
       mailboxId: ready.room.mailboxId,
       previousToken: tokenMemory.recall(),
       offer: (await ready.link?.takeOffer()) ?? null,
       callId: callId ?? null,
-    });
+    };
+
+    const lease = await retryWhileOffline(() =>
+      hasEnded() ? Promise.reject(new Refusal('call-ended')) : call('joinRoom', request)
+    );
     if (hasEnded()) return giveUpSeat(lease.token, false);
 
     seated = startSeatedCall(services, {
@@ -147,6 +156,7 @@ export function createRoomCall(services: RoomServices, slug: string, kind?: Medi
     },
 
     leave: (options) => end('left', options?.holdSeat),
+    giveUp: () => end('connection-lost'),
 
     sendChat(text) {
       if (isValidChat(text)) seated?.sendChat(text);

@@ -49,6 +49,7 @@ export function startSeatedCall(services: RoomServices, seated: Seated) {
   const { store, media, lease, firstLink, onEnded } = seated;
 
   let unreachableSince: number | null = null;
+  let lastCutOffAt = 0;
   let giveUpTimer: ReturnType<typeof setTimeout> | undefined;
   let announcementTimer: ReturnType<typeof setTimeout> | undefined;
   let chatLines = 0;
@@ -57,7 +58,10 @@ export function startSeatedCall(services: RoomServices, seated: Seated) {
 
   /** Our own network is down only when neither the server nor any person can be reached. */
   function reviewConnection(): void {
-    const downSince = hearsSomebody() ? null : unreachableSince;
+    const downSince =
+      hearsSomebody() || unreachableSince === null
+        ? null
+        : Math.max(unreachableSince, lastCutOffAt);
 
     clearTimeout(giveUpTimer);
     store.setState({ reconnecting: downSince !== null });
@@ -123,12 +127,13 @@ export function startSeatedCall(services: RoomServices, seated: Seated) {
     },
 
     onAnnouncement(announcement) {
-      store.setState({ announcement });
+      store.setState({ announcement, error: null });
       clearTimeout(announcementTimer);
       announcementTimer = setTimeout(() => store.setState({ announcement: null }), ANNOUNCEMENT_MS);
     },
 
     onCutOff() {
+      lastCutOffAt = Date.now();
       if (!hearsSomebody()) reachServerAgain();
     },
   });

@@ -33,8 +33,13 @@ export async function sampleTraffic(connection: PeerConnection): Promise<Traffic
   const read = (type: string, field: string, absent = 0) =>
     Number(entries.find((entry) => entry.type === type && field in entry)?.[field] ?? absent);
 
+  // Firefox before 154 reports no transport.
+  const bytesOnAllPaths = entries
+    .filter((entry) => entry.type === 'candidate-pair')
+    .reduce((sum, path) => sum + Number(path.bytesReceived ?? 0), 0);
+
   return {
-    bytesReceived: read('transport', 'bytesReceived'),
+    bytesReceived: read('transport', 'bytesReceived', bytesOnAllPaths),
     audioLevel: read('inbound-rtp', 'audioLevel'),
     packetsReceived: read('inbound-rtp', 'packetsReceived'),
     packetsLost: read('inbound-rtp', 'packetsLost'),

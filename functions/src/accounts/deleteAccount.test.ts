@@ -25,7 +25,7 @@ async function addUserWithEverything() {
   await server.leaveVoicemail();
   await server.sendText('A private text');
 
-  await friend.data.blocklist.add({ blockedUserId: user.id, blockedEmail: user.email });
+  await friend.data.blocklist.add({ blockedUserId: user.id, blockedName: user.email });
   await ring(user, friend.email);
 
   const { slug } = await user.call('createRoom', NEW_ROOM);

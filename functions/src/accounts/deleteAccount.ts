@@ -4,6 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import { userData } from '../core/collections';
 import type { Handler } from '../core/handlers';
 import { requireIdentity } from '../core/liveUser';
+import { scheduleTask } from '../core/scheduleTask';
 import { cutOff } from './cutOff';
 
 export const RECENT_SIGN_IN_MS = 5 * 60 * 1000;
@@ -21,7 +22,7 @@ export const deleteAccount: Handler<'deleteAccount'> = async (deps, _request, ca
 
   // The purge repeats this until it works, so a carrier's outage does not fail the deletion.
   await cutOff(deps, userId).catch((error: unknown) => logger.error('Cut-off failed', error));
-  await deps.scheduler.schedule({ name: 'purgeAccount', userId, subjectId: userId }, now);
+  await scheduleTask(deps, { name: 'purgeAccount', userId, subjectId: userId }, now);
 
   return null;
 };

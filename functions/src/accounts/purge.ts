@@ -1,4 +1,5 @@
 import { paths } from '@farline/common/api/paths';
+import type { FirebaseAuthError } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { userData } from '../core/collections';
@@ -33,9 +34,10 @@ async function purge(deps: Deps, userId: string): Promise<void> {
   const { user } = userData(deps.db, userId);
   if (!(await user.get()).data()?.deletedAt) return;
 
-  // Unlike deleteUser, this accepts a user whom the app has already deleted.
-  const [failure] = (await deps.auth.deleteUsers([userId])).errors;
-  if (failure) throw new Error(failure.error.message);
+  await deps.auth.deleteUser(userId).catch((error: FirebaseAuthError) => {
+    // The app has usually deleted the Auth user already.
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
 
   await cutOff(deps, userId);
   await forgetPurchasesOf(deps, userId);

@@ -30,14 +30,16 @@ test('the sweep ends a ring whose task was lost', async () => {
   expect(await records()).toMatchObject(RANG_OUT);
 });
 
-test('an answered call whose room nobody entered is ended', async () => {
-  const { answer, advance, sweep, records } = await startRing();
-  await answer();
-  await advance(90_000);
+test('an answered call that the callee never enters is ended', async () => {
+  const server = await startRing();
+  await server.answer();
+  await server.advance(5000);
+  await takeSeat(server, server.caller, server.roomSlug, { callId: server.callId });
+  await server.advance(86_000);
 
-  await sweep();
+  await server.sweep();
 
-  expect(await records()).toMatchObject(Array(2).fill({ status: 'ended' }));
+  expect(await server.records()).toMatchObject(Array(2).fill({ status: 'ended' }));
 });
 
 test('a call whose callee keeps their seat has no time limit', async () => {

@@ -8,10 +8,12 @@ import { readSeating } from '../rooms/seats';
 import { changeFreeCall } from './changeFreeCall';
 import { hungUp, notAnswered } from './transitions';
 
-async function isSeated(deps: Deps, { id, roomSlug }: CallRecord): Promise<boolean> {
+async function isSeated(deps: Deps, { id, userId, roomSlug }: CallRecord): Promise<boolean> {
   if (!roomSlug) return false;
 
-  return (await readSeating(deps, roomSlug)).seats.some((seat) => seat.visit?.callId === id);
+  const { seats } = await readSeating(deps, roomSlug);
+
+  return seats.some(({ visit }) => visit?.callId === id && visit.userId === userId);
 }
 
 async function enforceDeadline(deps: Deps, overdue: CallRecord): Promise<void> {

@@ -1,5 +1,6 @@
 import { answerAppCall, confirmRinging, endAppCall } from './answering';
 import { endAppRing, sweepFreeCalls } from './deadlines';
+import { forgetDevice } from './forgetDevice';
 import { markCallsSeen } from './markCallsSeen';
 import { ringByEmail } from './ringByEmail';
 import { checkOwnerRing, ringOwner } from './ringOwner';
@@ -12,6 +13,7 @@ export const handlers = {
   answerAppCall,
   endAppCall,
   markCallsSeen,
+  forgetDevice,
 };
 
 export const tasks = { endAppRing };

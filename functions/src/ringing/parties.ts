@@ -24,7 +24,8 @@ export async function findParty(deps: Deps, who: UserIdentifier): Promise<Party>
   if (!user || user.deletedAt !== null) throw new Refusal('no-such-user');
 
   return {
-    peer: user.email,
+    // Auth lets a user change their email, and it is the current one that is verified or not.
+    peer: login.email ?? user.email,
     peerName,
     peerUserId: user.id,
     peerEmailVerified: login.emailVerified,

@@ -75,6 +75,22 @@ test('the call still rings when pushes fail', async () => {
   expect(await ring(caller, callee.email)).toMatchObject({ status: 'ringing' });
 });
 
+test('the call still rings when the task queue is down', async () => {
+  const scheduler = { schedule: () => Promise.reject(new Error('Outage')) };
+  const { caller, callee } = await createRingServer(() => ({ scheduler }));
+
+  expect(await ring(caller, callee.email)).toMatchObject({ status: 'ringing' });
+});
+
+test('a caller who changed their email is shown with the one that is verified', async () => {
+  const { caller, callee, deps } = await createRingServer();
+  await deps.auth.updateUser(caller.id, { email: 'new@example.com', emailVerified: true });
+
+  await ring(caller, callee.email);
+
+  expect(await readAll(callee.data.calls)).toMatchObject([{ peer: 'new@example.com' }]);
+});
+
 test('a repeated request makes one call', async () => {
   const { caller, callee, records } = await createRingServer();
 

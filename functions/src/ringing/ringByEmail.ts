@@ -95,13 +95,14 @@ async function joinExisting(deps: Deps, existing: CallRecord): Promise<CallRecor
 
 export const ringByEmail: Handler<'ringByEmail'> = async (deps, request, caller) => {
   const user = await requireLiveUser(deps, caller);
-  if (request.email === user.email) throw new Refusal('cannot-ring-self');
   await enforceRateLimit(deps, RINGS, { userId: user.id });
 
   const [from, to] = await Promise.all([
     findParty(deps, { uid: user.id }),
     findParty(deps, { email: request.email }),
   ]);
+  if (to.peerUserId === user.id) throw new Refusal('cannot-ring-self');
+
   const blocked = await isBlocked(deps.db, to.peerUserId, 'blockedUserId', user.id);
 
   const callId = keyedUuid(deps.settings().signingKey, 'ring', user.id, request.requestId);

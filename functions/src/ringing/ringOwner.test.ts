@@ -1,4 +1,4 @@
-import { createRoomServer, repeat } from '../../../tests/support/roomServer';
+import { createRoomServer, repeat, takeSeat } from '../../../tests/support/roomServer';
 import { readAll, refusal } from '../../../tests/support/testServer';
 import { GUEST_RINGS } from './ringOwner';
 
@@ -24,6 +24,23 @@ test('an unanswered ring leaves a missed call with the guest’s name', async ()
   expect(await ownerCalls()).toMatchObject([
     { status: 'missed', peerName: 'Grandson', seen: false },
   ]);
+});
+
+test('a signed-in visitor’s ring says who they are, so that they can be blocked', async () => {
+  const room = await createRoomServer({ guestsMayRing: true });
+  const visitor = await room.addUser();
+
+  await (await takeSeat(room, visitor, room.slug)).ask('ringOwner');
+
+  expect(await readAll(room.owner.data.calls)).toMatchObject([{ peerUserId: visitor.id }]);
+});
+
+test('a repeated request makes one call', async () => {
+  const { guest, ownerCalls } = await guestRings();
+
+  await guest.ask('ringOwner');
+
+  expect(await ownerCalls()).toMatchObject([{ status: 'ringing' }]);
 });
 
 test('the guest learns that nobody answered', async () => {

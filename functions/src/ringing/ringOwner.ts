@@ -30,7 +30,12 @@ export const ringOwner: Handler<'ringOwner'> = async (deps, { token }, caller) =
 
   const incoming = await changeSeating(deps, slug, async (draft, transaction) => {
     const seat = requireSeat(draft.seats, seatId);
-    const ownerIsFree = (await transaction.get(liveCallsOf(deps, ownerId))).empty;
+    const live = await transaction.get(liveCallsOf(deps, ownerId));
+
+    const repeated = live.docs.find((call) => call.id === seat.ring?.callId);
+    if (repeated) return repeated.data();
+
+    const ownerIsFree = live.empty;
     const now = deps.clock.now();
 
     const ringing = newCallRecord({
@@ -40,6 +45,7 @@ export const ringOwner: Handler<'ringOwner'> = async (deps, { token }, caller) =
       direction: 'in',
       peer: slug,
       peerName: seat.person.name,
+      peerUserId: seat.visit?.userId ?? null,
       kind,
       roomSlug: slug,
       startedAt: now,

@@ -3,6 +3,7 @@ import { LIVE_STATUSES } from '@farline/common/calls/callStatus';
 
 import { userData } from '../core/collections';
 import type { Deps } from '../core/deps';
+import { scheduleTask } from '../core/scheduleTask';
 import { ringDevices } from './ringDevices';
 
 export function liveCallsOf({ db }: Deps, userId: string) {
@@ -15,8 +16,5 @@ export async function startRinging(deps: Deps, incoming: CallRecord): Promise<vo
 
   const task = { name: 'endAppRing', userId: incoming.userId, subjectId: incoming.id } as const;
 
-  await Promise.all([
-    ringDevices(deps, incoming),
-    deps.scheduler.schedule(task, incoming.deadlineAt),
-  ]);
+  await Promise.all([ringDevices(deps, incoming), scheduleTask(deps, task, incoming.deadlineAt)]);
 }

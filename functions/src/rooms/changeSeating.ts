@@ -3,14 +3,15 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Deps } from '../core/deps';
 import { settleAll } from '../core/settleAll';
-import { finishFreeCall, stopRinging } from '../ringing/finishFreeCall';
 import { stamp, type Letter } from './mailboxes';
 import { liveSeating, seatingsIn, type Seat, type Seating } from './seats';
+import { closeRecordsOf, vacatedSeatsIn } from './vacatedSeats';
 
 /** A room's seating while a transaction changes it. */
 export interface SeatingDraft {
   seats: Seat[];
   locked: boolean;
+  /** Those that have call records to close. */
   vacated: Seat[];
   letters: Letter[];
 }
@@ -24,7 +25,7 @@ export function tellEveryone(draft: SeatingDraft, signal: RoomSignal): void {
 export function vacate(draft: SeatingDraft, seat: Seat, why: Departure): void {
   tellEveryone(draft, { type: 'departed', seatId: seat.person.seatId, why });
   draft.seats = draft.seats.filter((other) => other !== seat);
-  draft.vacated.push(seat);
+  if (seat.visit || seat.ring) draft.vacated.push(seat);
 }
 
 function draftWithoutLapsedSeats(stored: Seating | undefined, now: number): SeatingDraft {
@@ -54,15 +55,14 @@ function save(deps: Deps, transaction: Transaction, slug: string, draft: Seating
     });
   }
 
+  for (const seat of draft.vacated) {
+    transaction.set(vacatedSeatsIn(deps).doc(seat.person.seatId), seat);
+  }
+
   for (const letter of draft.letters) {
     const { ref, data } = stamp(deps, letter);
     transaction.create(ref, data);
   }
-}
-
-async function closeRecordsOf(deps: Deps, { visit, ring }: Seat): Promise<void> {
-  if (visit) await finishFreeCall(deps, visit.userId, visit.callId);
-  if (ring) await stopRinging(deps, ring.userId, ring.callId, 'cancelled');
 }
 
 /** The one way to change who is in a room. Lapsed seats are dropped before `change` runs. */

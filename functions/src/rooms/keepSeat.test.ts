@@ -42,6 +42,19 @@ test('the sweep closes the call record of a lapsed seat', async () => {
   expect(await readAll(room.owner.data.calls)).toMatchObject([{ status: 'ended' }]);
 });
 
+test('the sweep closes the record of someone whose leaving was cut short', async () => {
+  const room = await createRoomServer();
+  const owner = await room.seatOwner();
+  const { db } = room.deps;
+  const working = db.runTransaction.bind(db);
+  jest.spyOn(db, 'runTransaction').mockImplementationOnce(working).mockRejectedValueOnce('Crash');
+  await owner.ask('leaveRoom', { holdSeat: false }).catch(() => {});
+
+  await room.sweep();
+
+  expect(await readAll(room.owner.data.calls)).toMatchObject([{ status: 'ended' }]);
+});
+
 test('the call goes on when the owner leaves', async () => {
   const room = await createRoomServer();
   const owner = await room.seatOwner();

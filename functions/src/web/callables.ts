@@ -13,6 +13,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Deps } from '../core/deps';
 import type { Caller } from '../core/handlers';
 import { runCall } from '../registry';
+import { clientAddress } from './clientAddress';
 
 const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   'invalid-input': 'invalid-argument',
@@ -22,14 +23,11 @@ const STATUSES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 };
 
 function callerOf({ auth, rawRequest }: CallableRequest): Caller {
-  // Google's front end appends the address that it saw. Earlier entries are the client's claims.
-  const forwardedFor = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-
   return {
     identity: auth
       ? { userId: auth.uid, signInAgeMs: Date.now() - auth.token.auth_time * 1000 }
       : null,
-    address: forwardedFor ?? rawRequest.socket.remoteAddress ?? '',
+    address: clientAddress(rawRequest.get('x-forwarded-for')),
   };
 }
 

@@ -104,6 +104,8 @@ export const ContactList = memo(function ContactList({
   return (
     <FlatList
       data={found}
+      // Rows hold no state, so a search refills them, which costs less than making new ones.
+      keyExtractor={(_contact, index) => String(index)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       windowSize={5}

@@ -26,20 +26,22 @@ function digitsOf(search: string, region: string): string | null {
 
 /** Names forgive typos and accents. Numbers must match, since a near number is someone else's. */
 export function createContactSearch(contacts: Contact[], region: string) {
-  const names = new Fuse(contacts, {
-    keys: [{ name: 'name', getFn: ({ name }) => foldText(name) }],
-    threshold: 0.34,
-    ignoreLocation: true,
-    isCaseSensitive: true,
-  });
+  const folded = contacts.map((contact) => ({ contact, name: foldText(contact.name) }));
+  const fuzzy = new Fuse(folded, { keys: ['name'], threshold: 0.34, ignoreLocation: true });
+
+  function findByName(wanted: string): Contact[] {
+    const exact = folded.filter(({ name }) => ` ${name}`.includes(` ${wanted}`));
+    if (exact.length > 0) return exact.map(({ contact }) => contact);
+
+    return fuzzy.search(wanted, { limit: MOST_RESULTS }).map(({ item }) => item.contact);
+  }
 
   return (search: string): Contact[] => {
     const wanted = foldText(search);
     if (wanted === '') return contacts;
 
     const digits = digitsOf(wanted, region);
-    if (digits === null)
-      return names.search(wanted, { limit: MOST_RESULTS }).map(({ item }) => item);
+    if (digits === null) return findByName(wanted);
 
     return contacts.filter(
       ({ name, phoneE164 }) => phoneE164?.includes(digits) || name.includes(wanted)

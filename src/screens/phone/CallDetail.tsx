@@ -29,6 +29,8 @@ function FreeCallActions({ call }: { call: CallRecord }) {
   const { callBack } = useCalling();
   const online = useOnline();
 
+  const blockedName = call.type === 'app' ? call.peer : (call.peerName ?? '');
+
   if (!call.peer) return null;
 
   return (
@@ -41,8 +43,8 @@ function FreeCallActions({ call }: { call: CallRecord }) {
         onPress={() => callBack(call)}
       />
 
-      {call.type === 'app' && call.peerUserId !== null && (
-        <BlockButton who={{ blockedUserId: call.peerUserId, blockedEmail: call.peer }} />
+      {call.peerUserId !== null && (
+        <BlockButton who={{ blockedUserId: call.peerUserId, blockedName }} />
       )}
     </>
   );

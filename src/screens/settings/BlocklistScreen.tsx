@@ -58,7 +58,7 @@ function BlockRow({ entry, pending }: { entry: BlockEntry; pending: boolean }) {
   const names = useNames();
   const remove = useMutation({ mutationFn: useAccount().addressBook.removeBlock });
 
-  const address = entry.phoneE164 ?? entry.blockedEmail ?? '';
+  const address = entry.phoneE164 ?? entry.blockedName ?? '';
   const name = names.ofNumber(address);
 
   return (

@@ -61,8 +61,7 @@ export interface UserRecords {
   watchNumber(listener: (number: documents.PhoneNumber | null) => void): Cancel;
   watchUnseenCalls(listener: (count: number) => void): Cancel;
 
-  /** Null removes the device's tokens. */
-  setDeviceToken(deviceId: string, token: documents.DeviceToken | null): Promise<void>;
+  setDeviceToken(deviceId: string, token: documents.DeviceToken): Promise<void>;
 }
 
 export interface Backend {

@@ -7,7 +7,6 @@ import { createMailboxes } from '@farline/common/backend/mailboxes';
 import type { FirebaseApp } from 'firebase/app';
 import {
   collection,
-  deleteDoc,
   doc,
   getFirestore,
   limit,
@@ -61,11 +60,8 @@ function recordsOf(db: Firestore, userId: string): UserRecords {
         (unseen) => listener(unseen.size)
       ),
 
-    setDeviceToken(deviceId, token) {
-      const ref = doc(db, paths.deviceTokens(userId), deviceId);
-
-      return askFirestore(token ? setDoc(ref, token) : deleteDoc(ref));
-    },
+    setDeviceToken: (deviceId, token) =>
+      askFirestore(setDoc(doc(db, paths.deviceTokens(userId), deviceId), token)),
   };
 }
 

@@ -5,7 +5,7 @@ import { findNodeHandle, NativeModules, StyleSheet, View } from 'react-native';
 import { RTCView, ScreenCapturePickerView } from 'react-native-webrtc';
 import { create } from 'zustand';
 
-import { useStreamUrl } from './useStreamUrl';
+import { streamUrlOf } from './trackStreams';
 
 const PICKER_PATIENCE_MS = 60_000;
 
@@ -34,7 +34,7 @@ export async function waitForScreen(screen: VideoSource): Promise<void> {
 }
 
 function FirstPicture({ screen, onPicture }: Request) {
-  const streamURL = useStreamUrl(screen);
+  const streamURL = streamUrlOf(screen);
 
   return <RTCView streamURL={streamURL} style={styles.speck} onDimensionsChange={onPicture} />;
 }

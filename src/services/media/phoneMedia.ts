@@ -5,6 +5,7 @@ import { mediaDevices, RTCPeerConnection, type MediaStreamTrack } from 'react-na
 import type { Permissions } from '../permissions/permissions';
 import { takeTrack, toCapture } from './captures';
 import { waitForScreen } from './ScreenSharePicker';
+import { releaseStreamOf } from './trackStreams';
 
 const PICTURE = { width: 1280, height: 720, frameRate: 30 };
 
@@ -35,6 +36,13 @@ const openCamera = async () =>
     takeTrack(await mediaDevices.getUserMedia({ video: { ...PICTURE, facingMode: 'user' } })),
     'user'
   );
+
+class Connection extends RTCPeerConnection {
+  override close(): void {
+    this.getReceivers().forEach(({ track }) => releaseStreamOf(track));
+    super.close();
+  }
+}
 
 export function createPhoneMedia(permissions: Permissions): MediaPlatform {
   async function requirePermission(device: 'microphone' | 'camera'): Promise<void> {
@@ -71,6 +79,6 @@ export function createPhoneMedia(permissions: Permissions): MediaPlatform {
       return screen;
     },
 
-    connect: (iceServers) => new RTCPeerConnection(configurationFor(iceServers)),
+    connect: (iceServers) => new Connection(configurationFor(iceServers)),
   };
 }

@@ -8,6 +8,8 @@ export interface Spec extends TurboModule {
   ringOverLockScreen(milliseconds: number): Promise<void>;
   stayOverLockScreen(): Promise<void>;
   leaveLockScreen(): Promise<void>;
+  /** Starts a registered headless task, also while the app is in front. */
+  startTask(name: string): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('RingerAndroid');

@@ -1,5 +1,5 @@
-/** What stops this phone from ringing, if anything. */
-export type RingObstacle = 'notifications' | 'full-screen' | null;
+/** What stops this phone from taking calls, if anything. */
+export type RingObstacle = 'notifications' | 'full-screen' | 'microphone' | null;
 
 export interface Permissions {
   /** Asks if the system still allows asking. True when granted. */

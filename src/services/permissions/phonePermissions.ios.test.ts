@@ -1,4 +1,4 @@
-import { PERMISSIONS, request } from 'react-native-permissions';
+import { check, PERMISSIONS, request } from 'react-native-permissions';
 
 import { phonePermissions } from './phonePermissions';
 
@@ -21,4 +21,10 @@ test.each([
   jest.mocked(request).mockResolvedValueOnce(status);
 
   expect(await phonePermissions.request('camera')).toBe(granted);
+});
+
+test('a microphone that was never asked for stands in the way of calls', async () => {
+  jest.mocked(check).mockResolvedValueOnce('denied');
+
+  expect(await phonePermissions.findRingObstacle()).toBe('microphone');
 });

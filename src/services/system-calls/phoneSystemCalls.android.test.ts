@@ -29,6 +29,22 @@ function start(handler = jest.fn(async () => {})) {
 const changeAudioFocus = (eventText) =>
   DeviceEventEmitter.emit('onAudioFocusChange', { eventText });
 
+test('a ring that began with the app in front keeps it awake in the background', async () => {
+  await start().calls.showIncoming(incoming);
+
+  await appState.moveTo('background');
+
+  expect(shade.keepsAppAwake()).toBe(true);
+});
+
+test('a call that begins with the app out of sight keeps it awake', async () => {
+  await appState.moveTo('background');
+
+  await start().calls.showOngoing(ongoing);
+
+  expect(shade.keepsAppAwake()).toBe(true);
+});
+
 describe('a call to a closed app', () => {
   beforeEach(() => appState.moveTo('background'));
 

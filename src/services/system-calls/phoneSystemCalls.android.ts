@@ -1,4 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee from '@notifee/react-native';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 
@@ -26,14 +26,7 @@ export function createPhoneSystemCalls(): SystemCalls {
 
     notifee.registerForegroundService(service.untilStopped);
     notifee.onForegroundEvent(({ detail }) => void handlePress(detail));
-
-    notifee.onBackgroundEvent(async ({ type, detail }) => {
-      const id = detail.notification?.id;
-
-      // Staying awake through the ring lets the app hear that the caller gave up.
-      if (type === EventType.DELIVERED && id) await ringing.untilStopped(id);
-      else await handlePress(detail);
-    });
+    notifee.onBackgroundEvent(({ detail }) => handlePress(detail));
 
     // Notifee drops the event of a press that opens the app while JavaScript is still loading.
     void notifee.getInitialNotification().then((press) => handlePress(press ?? {}));

@@ -35,7 +35,22 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 
+test('muting in the app mutes in CallKit', async () => {
+  const { calls } = await startInCall();
+
+  await calls.showOngoing({ ...ongoing, muted: true });
+
+  expect(callKit.calls()).toMatchObject([{ muted: true }]);
+});
+
 describe('an incoming call', () => {
+  test('that a Focus silences is left to the app to show', async () => {
+    const { calls } = await start();
+    callKit.refusal = 'FilteredByDoNotDisturb';
+
+    await expect(calls.showIncoming(incoming)).rejects.toThrow('did not show');
+  });
+
   test('rings in CallKit', async () => {
     const { calls } = await start();
 

@@ -4,7 +4,12 @@ import CallKeep, { CONSTANTS } from 'react-native-callkeep';
 import BackgroundTask from '../native-modules/NativeBackgroundTaskIOS';
 import { listenToCallKit } from './ios/callKitEvents';
 import { resumeHeldCall } from './ios/resumeHeldCall';
-import type { SystemCallAction, SystemCallHandler, SystemCalls } from './systemCalls';
+import type {
+  IncomingSystemCall,
+  SystemCallAction,
+  SystemCallHandler,
+  SystemCalls,
+} from './systemCalls';
 
 const { REMOTE_ENDED, UNANSWERED } = CONSTANTS.END_CALL_REASONS;
 
@@ -21,6 +26,8 @@ const ABILITIES = {
 export function createPhoneSystemCalls(): SystemCalls {
   const calls = new Map<string, 'ringing' | 'ongoing' | 'ended'>();
   const ringTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  const awaitingDisplay = new Map<string, (shown: boolean) => void>();
+  let mutedCallId: string | null = null;
 
   function listen(handler: SystemCallHandler) {
     // iOS suspends a background app once its call ends, before a Decline could reach the server.
@@ -37,7 +44,10 @@ export function createPhoneSystemCalls(): SystemCalls {
     }
 
     listenToCallKit({
-      onDisplayed({ callUUID, error }) {
+      onDisplayed({ callUUID, error, errorCode }) {
+        awaitingDisplay.get(callUUID)?.(!error || errorCode === 'CallUUIDAlreadyExists');
+        awaitingDisplay.delete(callUUID);
+
         if (!error && !calls.has(callUUID)) calls.set(callUUID, 'ringing');
       },
 
@@ -59,8 +69,12 @@ export function createPhoneSystemCalls(): SystemCalls {
         report({ type: 'answer', callId: callUUID });
       },
 
+      onMute({ callUUID, muted }) {
+        mutedCallId = muted ? callUUID : null;
+        report({ type: 'mute', callId: callUUID, muted });
+      },
+
       onEnd: ({ callUUID }) => reportEnd(callUUID),
-      onMute: ({ callUUID, muted }) => report({ type: 'mute', callId: callUUID, muted }),
       onHold: ({ callUUID, hold }) => report({ type: 'hold', callId: callUUID, held: hold }),
       onReset: () => Array.from(calls.keys()).forEach(reportEnd),
     });
@@ -86,36 +100,43 @@ export function createPhoneSystemCalls(): SystemCalls {
     if (!ringTimers.has(callId)) ringTimers.set(callId, setTimeout(giveUp, ringForMs));
   }
 
+  /** Rejects if CallKit will not ring, as under a Focus, so that the app can show the call. */
+  async function display({ callId, caller, kind }: IncomingSystemCall): Promise<void> {
+    const outcome = new Promise<boolean>((resolve) => awaitingDisplay.set(callId, resolve));
+
+    calls.set(callId, 'ringing');
+    CallKeep.displayIncomingCall(callId, caller, caller, 'generic', kind === 'video', ABILITIES);
+    if (await outcome) return;
+
+    calls.delete(callId);
+    throw new Error('CallKit did not show the call');
+  }
+
   return {
     drawsRingingScreen: true,
     listen,
 
-    showIncoming({ callId, caller, kind, ringForMs }) {
-      if (!calls.has(callId)) {
-        calls.set(callId, 'ringing');
-        CallKeep.displayIncomingCall(
-          callId,
-          caller,
-          caller,
-          'generic',
-          kind === 'video',
-          ABILITIES
-        );
-      }
+    async showIncoming(call) {
+      const { callId, caller, ringForMs } = call;
+
+      limitRing(callId, ringForMs);
+      if (!calls.has(callId)) await display(call);
 
       // A push carries a bare number, where the app may know a contact's name.
       CallKeep.updateDisplay(callId, caller, caller, ABILITIES);
-      limitRing(callId, ringForMs);
-
-      return Promise.resolve();
     },
 
-    showOngoing({ callId, title, camera }) {
+    showOngoing({ callId, title, camera, muted }) {
       const state = calls.get(callId);
 
       if (state !== 'ended') calls.set(callId, 'ongoing');
       if (state === 'ringing') CallKeep.answerIncomingCall(callId);
       if (state === undefined) CallKeep.startCall(callId, title, title, 'generic', camera);
+
+      if (state === 'ongoing' && muted !== (mutedCallId === callId)) {
+        mutedCallId = muted ? callId : null;
+        CallKeep.setMutedCall(callId, muted);
+      }
 
       return Promise.resolve();
     },

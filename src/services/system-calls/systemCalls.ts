@@ -15,6 +15,7 @@ export interface OngoingSystemCall {
   /** What is being captured now. Android refuses a service type that is not granted. */
   microphone: boolean;
   camera: boolean;
+  muted: boolean;
   texts: { channel: string; body: string; hangUp: string };
 }
 

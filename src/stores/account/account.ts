@@ -19,6 +19,8 @@ interface Overview {
   balanceCents: number | null;
   rental: { number: PhoneNumber | null } | null;
   unseenCalls: number;
+  /** A phone call on this device that has not been seen to end. */
+  unfinishedCallId: string | null;
 }
 
 export type DatedQuote = Quote & { quotedAt: number };
@@ -59,6 +61,7 @@ export async function loadAccount({ services, t, toast }: Shell, user: SignedInU
       balanceCents: null,
       rental: null,
       unseenCalls: 0,
+      unfinishedCallId: null,
     }),
     dialer: cache.store<DialerMemory>('dialer', { region: services.locale.country, quotes: [] }),
     phoneTab: createStore<PhoneTab>(() => ({ segment: 'keypad', typed: '' })),

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { newId } from '../newId';
 import type { Sync } from '../sync/sync';
 
-export type Blockable = { phoneE164: string } | { blockedUserId: string; blockedEmail: string };
+export type Blockable = { phoneE164: string } | { blockedUserId: string; blockedName: string };
 
 export function blocks(entry: BlockEntry, who: Blockable): boolean {
   return 'phoneE164' in who
@@ -41,7 +41,7 @@ export function createAddressBook(sync: Sync, userId: string) {
       if (entriesFor(who).length > 0) return;
 
       const id = newId();
-      const nobody = { phoneE164: null, blockedUserId: null, blockedEmail: null };
+      const nobody = { phoneE164: null, blockedUserId: null, blockedName: null };
       const change = { id, userId, createdAt: Date.now(), ...nobody, ...who };
 
       await sync.edit({ collection: 'blocklist', id, change });

@@ -1,10 +1,10 @@
 import { errorCodeOf } from '@farline/common/api/errors';
 import type { Cancel } from '@farline/common/cancel';
 import { ignore } from '@farline/common/ignore';
-import { Platform } from 'react-native';
 
 import type { PushTokens } from '@/services/push/push';
 
+import { savePushTokens } from '../pushRegistration';
 import type { Shell } from '../shell';
 import { RETRY_MS } from '../sync/sync';
 import type { Account } from './account';
@@ -13,14 +13,23 @@ import { restorePurchases } from './purchases';
 /** Keeps a loaded account in step with the server, at launch and whenever the network returns. */
 export function connectAccount(shell: Shell, account: Account, onDeleted: () => void): Cancel {
   const { services, device, connectivity } = shell;
-  const { userId, records, overview, sync } = account;
+  const { records, overview, sync } = account;
 
   let listeners: Cancel[] | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
-  const saveTokens = (tokens: PushTokens) =>
-    records.setDeviceToken(device.getState().id, { userId, platform: Platform.OS, ...tokens });
+  const saveTokens = (tokens: PushTokens) => savePushTokens(shell, account, tokens);
+
+  /** The carrier ends the call of a killed app too, but its word of that can be lost. */
+  function endUnfinishedCall(): void {
+    const callId = overview.getState().unfinishedCallId;
+    if (!callId) return;
+
+    services.backend
+      .call('endPhoneCall', { callId, deviceId: device.getState().id })
+      .then(() => overview.setState({ unfinishedCallId: null }), ignore);
+  }
 
   function listen(): void {
     listeners ??= [
@@ -73,6 +82,7 @@ export function connectAccount(shell: Shell, account: Account, onDeleted: () => 
   }
 
   if (overview.getState().opened) listen();
+  endUnfinishedCall();
   catchUpUntilDone();
   const stopWatchingNetwork = connectivity.subscribe(catchUpUntilDone);
 

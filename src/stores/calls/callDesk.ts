@@ -1,7 +1,6 @@
 import type { CallRecord, MediaKind } from '@farline/common/api/documents';
 import type { Quote } from '@farline/common/api/phoneCalls';
-import { retryWhileOffline } from '@farline/common/backend/retry';
-import { isPhoneCall } from '@farline/common/calls/callStatus';
+import { isLive, isPhoneCall } from '@farline/common/calls/callStatus';
 import { createPhoneCall, type PhoneCall } from '@farline/common/calls/phone/phoneCall';
 import type { Cancel } from '@farline/common/cancel';
 import { postDialSteps } from '@farline/common/dialing';
@@ -71,6 +70,12 @@ export function createCallDesk(shell: Shell, currentAccount: () => Account | nul
     });
     const title = nameOfNumber(number, account.addressBook.byPhone.getState().contacts, t);
 
+    call.store.subscribe(({ record }, before) => {
+      if (record && record !== before.record) {
+        account.overview.setState({ unfinishedCallId: isLive(record) ? record.id : null });
+      }
+    });
+
     show({ type: 'phone', id, title, call, record: call.store, close: call.close });
 
     return call;
@@ -107,8 +112,13 @@ export function createCallDesk(shell: Shell, currentAccount: () => Account | nul
         kind,
       });
 
-      if (store.getState().active?.id !== record.id)
-        show(visitForRing(shell, account, record, kind));
+      const { active, live } = store.getState();
+      if (active?.id === record.id) return;
+
+      // A call that was answered while this one was being placed comes first.
+      const visit = visitForRing(shell, account, record, kind);
+      if (live || account !== currentAccount()) visit.close();
+      else show(visit);
     },
 
     async callPhone(account: Account, quote: Quote, postDial: string): Promise<void> {
@@ -129,13 +139,11 @@ export function createCallDesk(shell: Shell, currentAccount: () => Account | nul
 
     async answer(account: Account, record: CallRecord, kind: MediaKind): Promise<void> {
       await stopOtherAudio();
+      if (account !== currentAccount()) return;
 
       if (isPhoneCall(record)) {
         return showPhoneCall(account, record.id, record.peer).answer(record.id, 'app');
       }
-
-      const request = { callId: record.id, deviceId: device.getState().id };
-      await retryWhileOffline(() => services.backend.call('answerAppCall', request));
 
       show(visitForRing(shell, account, { ...record, status: 'answered' }, kind));
     },

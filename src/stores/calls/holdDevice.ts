@@ -30,7 +30,7 @@ export function holdDevice({ services, t }: Shell, active: ActiveCall, withVideo
   let lowCredit = false;
 
   function showOngoing(): void {
-    const { microphone, camera } = media.store.getState();
+    const { microphone, camera, muted } = media.store.getState();
 
     // Without the system's interface, the call still goes on while the app is in front.
     systemCalls
@@ -39,6 +39,7 @@ export function holdDevice({ services, t }: Shell, active: ActiveCall, withVideo
         title: active.title,
         microphone: microphone !== null,
         camera: camera !== null,
+        muted,
         texts: {
           channel: t('system.ongoingChannel'),
           body: t('system.ongoing'),
@@ -74,9 +75,7 @@ export function holdDevice({ services, t }: Shell, active: ActiveCall, withVideo
     active.record.subscribe(followRingback),
     active.record.subscribe(warnOfLowCredit),
 
-    media.store.subscribe((now, before) => {
-      if (now.microphone !== before.microphone || now.camera !== before.camera) showOngoing();
-    }),
+    media.store.subscribe(showOngoing),
   ];
 
   return () => {

@@ -1,6 +1,7 @@
 import { retryWhileOffline } from '@farline/common/backend/retry';
 import type { Cancel } from '@farline/common/cancel';
 import { ignore } from '@farline/common/ignore';
+import { sleep } from '@farline/common/sleep';
 
 import type { SystemCallAction } from '@/services/system-calls/systemCalls';
 
@@ -11,6 +12,9 @@ import { until, whileTrue } from '../storeConditions';
 import type { CallDesk } from './callDesk';
 import type { ActiveCall } from './callState';
 import type { Ringer } from './ringer';
+
+/** The app stays awake until a button's handler is done, which lets a hang-up be sent. */
+const HANG_UP_MS = 5000;
 
 /**
  * Connects the three ways in which a call reaches the app: a push, the open app's listener, and
@@ -50,7 +54,11 @@ export function listenForCalls(
   }
 
   async function actOnActive({ call }: ActiveCall, action: SystemCallAction): Promise<void> {
-    if (action.type === 'end') desk.close();
+    if (action.type === 'end') {
+      desk.close();
+      await sleep(HANG_UP_MS);
+    }
+
     if (action.type === 'mute') await call.media.setMuted(action.muted);
 
     if (action.type === 'hold') {

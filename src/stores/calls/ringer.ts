@@ -29,7 +29,11 @@ export function createRinger(shell: Shell, desk: CallDesk) {
   // A push and a listener both report a call, and may do so after it was dealt with.
   const rung = new Set<string>();
   const answered = new Set<string>();
+  const declined = new Set<string>();
   let stopWatching: (() => void) | null = null;
+
+  const tellServer = (name: 'answerAppCall' | 'endAppCall' | 'endPhoneCall', { id }: CallRecord) =>
+    retryWhileOffline(() => backend.call(name, { callId: id, deviceId: device.getState().id }));
 
   function ringingAs(callId: string): Incoming | null {
     const { incoming } = store.getState();
@@ -119,7 +123,8 @@ export function createRinger(shell: Shell, desk: CallDesk) {
       update(record.id, { answering: true });
 
       try {
-        await desk.answer(account, record, kind);
+        if (!isPhoneCall(record)) await tellServer('answerAppCall', record);
+        if (!declined.has(record.id)) await desk.answer(account, record, kind);
       } catch (error) {
         shell.toast(t(`errors.${errorCodeOf(error)}`), 'error');
       }
@@ -128,15 +133,12 @@ export function createRinger(shell: Shell, desk: CallDesk) {
     },
 
     async decline(record: CallRecord): Promise<void> {
-      const request = { callId: record.id, deviceId: device.getState().id };
-
+      declined.add(record.id);
       rung.add(record.id);
       stopRinging(record.id);
 
       // If this never arrives, the call rings out at the server.
-      await retryWhileOffline(() =>
-        backend.call(isPhoneCall(record) ? 'endPhoneCall' : 'endAppCall', request)
-      ).catch(ignore);
+      await tellServer(isPhoneCall(record) ? 'endPhoneCall' : 'endAppCall', record).catch(ignore);
     },
   };
 }

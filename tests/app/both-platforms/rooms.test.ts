@@ -149,6 +149,14 @@ test('leaving frees camera and microphone at once', async () => {
   expect(webRtc.openDevices()).toEqual([]);
 });
 
+test('leaving frees each picture’s stream before its track, as Android needs', async () => {
+  await roomOfThree();
+
+  fireEvent.press(control('Leave'));
+
+  expect(webRtc.openStreams()).toBe(0);
+});
+
 test('the system holds the call, so that it goes on in the background', async () => {
   await makeVideoRoom();
 

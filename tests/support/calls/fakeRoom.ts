@@ -48,6 +48,7 @@ export function createFakeRoom({ kind = 'video' } = {}) {
   const backendFor = (host) => ({
     async call(name, request) {
       if (!host.online) throw new Refusal('offline');
+      if (host.serverRefuses) throw new Refusal(host.serverRefuses);
 
       return functions[name](request);
     },

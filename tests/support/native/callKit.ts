@@ -6,6 +6,7 @@ interface Call {
   callId: string;
   name: string;
   video: boolean;
+  muted?: boolean;
   state: 'ringing' | 'dialing' | 'connected' | 'held';
 }
 
@@ -26,7 +27,7 @@ function change(callId: string, changes: Partial<Call>) {
 }
 
 function reportIncoming(callId: string, name: string, video: boolean, payload?: object) {
-  const error = calls.has(callId) ? 'The call already exists' : '';
+  const error = calls.has(callId) ? 'CallUUIDAlreadyExists' : callKit.refusal;
   if (!error) calls.set(callId, { callId, name, video, state: 'ringing' });
 
   const fromPushKit = payload ? '1' : '0';
@@ -34,6 +35,7 @@ function reportIncoming(callId: string, name: string, video: boolean, payload?: 
   return send('RNCallKeepDidDisplayIncomingCall', {
     callUUID: callId,
     error,
+    errorCode: error,
     fromPushKit,
     payload,
   });
@@ -56,6 +58,9 @@ export const callKit = {
   calls: () => Array.from(calls.values()),
   answer,
   hold,
+
+  /** Why incoming calls are refused, if they are. */
+  refusal: '',
 
   /** What VoipCalls.swift does with a VoIP push, before JavaScript runs. */
   reportPush: (push: { callId: string; caller: string; kind: string }) =>
@@ -92,6 +97,7 @@ export const callKit = {
       reportIncoming(callId, name, video),
     answerIncomingCall: answer,
     setOnHold: hold,
+    setMutedCall: (callId, muted) => change(callId, { muted }),
     updateDisplay: (callId, name) => change(callId, { name }),
     reportConnectedOutgoingCallWithUUID: (callId) => change(callId, { state: 'connected' }),
     reportEndCallWithUUID: (callId) => calls.delete(callId),
@@ -115,6 +121,7 @@ export const callKit = {
     listenedEvents.forEach((name) => DeviceEventEmitter.removeAllListeners(name));
     listenedEvents.clear();
     calls.clear();
+    callKit.refusal = '';
     heldEvents = [];
   },
 };

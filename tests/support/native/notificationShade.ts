@@ -74,6 +74,8 @@ export const notificationShade = {
     lastPress = { notification: { id: callId, data: { callId } }, pressAction: { id } };
   },
 
+  runTask,
+
   registerHeadlessTask(name: string, provider: TaskProvider) {
     tasks.set(name, provider);
   },

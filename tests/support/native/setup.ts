@@ -12,7 +12,7 @@ Object.assign(NativeModules, {
   NotifeeApiModule: notificationShade.nativeModule,
   InCallManager: inCallManager.nativeModule,
   RNCallKeep: callKit.nativeModule,
-  RingerAndroid: ringer.nativeModule,
+  RingerAndroid: { ...ringer.nativeModule, startTask: notificationShade.runTask },
   LaunchLinkIOS: launchLink.nativeModule,
   BackgroundTaskIOS: backgroundTasks.nativeModule,
 });

@@ -16,5 +16,6 @@ export const ongoing: OngoingSystemCall = {
   title: 'Grandma',
   microphone: true,
   camera: false,
+  muted: false,
   texts: { channel: 'Ongoing calls', body: 'Call in progress', hangUp: 'Hang up' },
 };

@@ -56,8 +56,15 @@ const mediaMethods = {
   mediaStreamTrackRelease: (id) => captures.delete(id),
   mediaStreamCreate() {},
   mediaStreamAddTrack: (stream, _pcId, trackId) => trackIdsByStream.set(stream, trackId),
-  mediaStreamRemoveTrack: (stream) => trackIdsByStream.delete(stream),
-  mediaStreamRelease() {},
+
+  mediaStreamRemoveTrack(stream, _pcId, trackId) {
+    if (captures.has(trackId) || remoteTracks.has(trackId)) trackIdsByStream.delete(stream);
+  },
+
+  // As on Android, where this ends the process.
+  mediaStreamRelease(stream) {
+    if (trackIdsByStream.has(stream)) throw new Error('MediaStreamTrack has been disposed.');
+  },
 };
 
 const connectionMethods = {
@@ -130,6 +137,7 @@ const connectionMethods = {
 export const webRtc = {
   nativeModule: { addListener() {}, removeListeners() {}, ...mediaMethods, ...connectionMethods },
 
+  openStreams: () => trackIdsByStream.size,
   openDevices: () => Array.from(captures.values(), ({ label }) => label),
 
   /** The label of the other person's device that a video view shows, if it shows one. */

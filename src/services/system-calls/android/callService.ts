@@ -4,11 +4,15 @@ import { AppState } from 'react-native';
 import type { OngoingSystemCall } from '../systemCalls';
 import { type Lifetime, startLifetime } from './lifetime';
 import { ONGOING_CHANNEL, ongoingNotification } from './notifications';
+import { stayAwake } from './stayAwake';
 
 /** The foreground service that keeps a call alive with the app out of sight. */
 export function createCallService() {
   let call: OngoingSystemCall | null = null;
   let running: Lifetime | null = null;
+
+  // For a call that begins with the app out of sight, where the service cannot start.
+  let awake: Lifetime | null = null;
 
   /** Android crashes an app that asks for the microphone or camera type from the background. */
   async function showIfInFront() {
@@ -39,11 +43,14 @@ export function createCallService() {
         microphone: latest.microphone || earlier.microphone,
         camera: latest.camera || earlier.camera,
       };
+      awake ??= stayAwake();
       await showIfInFront();
     },
 
     async stop() {
       call = null;
+      awake?.end();
+      awake = null;
       if (!running) return;
 
       running.end();

@@ -1,4 +1,4 @@
-/** Android runs JavaScript timers in the background only while a task waits on such a promise. */
+/** A background task lasts for as long as it waits on `ended`. */
 export interface Lifetime {
   ended: Promise<void>;
   end(): void;

@@ -2,8 +2,9 @@ import notifee from '@notifee/react-native';
 
 import Ringer from '../../native-modules/NativeRingerAndroid';
 import type { IncomingSystemCall } from '../systemCalls';
-import { type Lifetime, startLifetime } from './lifetime';
+import type { Lifetime } from './lifetime';
 import { incomingNotification, RING_CHANNEL } from './notifications';
+import { stayAwake } from './stayAwake';
 
 /** The full-screen notifications of the calls that ring now. */
 export function createRinging() {
@@ -11,13 +12,12 @@ export function createRinging() {
 
   return {
     has: (callId: string) => rings.has(callId),
-    untilStopped: (callId: string) => rings.get(callId)?.ended,
 
     /** How long the last of them will go on ringing. */
     remainingMs: () => Math.max(0, ...Array.from(rings.values(), (ring) => ring.deadline - Date.now())),
 
     async start(call: IncomingSystemCall) {
-      rings.set(call.callId, { ...startLifetime(), deadline: Date.now() + call.ringForMs });
+      rings.set(call.callId, { ...stayAwake(), deadline: Date.now() + call.ringForMs });
 
       await Ringer.createRingChannel(RING_CHANNEL, call.texts.channel);
       await notifee.displayNotification(incomingNotification(call));
