@@ -1,6 +1,8 @@
 import '../matchers';
 import 'react-native-gesture-handler/jestSetup';
 
+import { Agent } from 'node:http';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
@@ -24,9 +26,6 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 
-// react-native-modal uses an API that React Native warns about.
-jest.mock('react-native/Libraries/Utilities/warnOnce');
-
 // react-native-webrtc logs every step, and Firestore every connection that is cut.
 jest.spyOn(console, 'log').mockImplementation(() => {});
 setLogLevel('silent');
@@ -39,6 +38,7 @@ globalThis.XMLHttpRequest = class extends XMLHttpRequest {
 };
 
 // Jest stalls while it compiles, and would then reuse a connection that the server had closed.
+XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 const nodeFetch = fetch;
 globalThis.fetch = (url, options) =>
   nodeFetch(url, { ...options, headers: { ...options?.headers, Connection: 'close' } });

@@ -8,6 +8,9 @@ import { inCallManager } from './inCallManager';
 import { notificationShade } from './notificationShade';
 import { backgroundTasks, launchLink, ringer } from './ownModules';
 
+// react-native-modal uses an API that React Native warns about in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
+
 Object.assign(NativeModules, {
   NotifeeApiModule: notificationShade.nativeModule,
   InCallManager: inCallManager.nativeModule,
