@@ -19,6 +19,8 @@ const JEST_RUNS = [
 async function passes(options: string[]): Promise<boolean> {
   const jest = spawn('jest', [...options, '--passWithNoTests', ...process.argv.slice(2)], {
     stdio: 'inherit',
+    // Building the preview sets it to production for this whole process.
+    env: { ...process.env, NODE_ENV: 'test' },
   });
 
   onStop(() => jest.kill());

@@ -96,7 +96,7 @@ export const coloursSeenBy = (page) =>
   page.locator('video.remote').evaluateAll((videos) =>
     videos.map((video) => {
       const brush = new OffscreenCanvas(1, 1).getContext('2d');
-      brush.drawImage(video, 0, 100, 8, 8, 0, 0, 1, 1);
+      brush.drawImage(video, 0, video.videoHeight / 2, 8, 8, 0, 0, 1, 1);
 
       const [red, green, blue] = brush.getImageData(0, 0, 1, 1).data;
 
