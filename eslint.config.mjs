@@ -19,12 +19,19 @@ const vendors = {
     '^(firebase|@notifee|@flyerhq|@react-native-|expo|react-native-(?!svg|modal|safe-area|gesture|uuid))',
   message: 'Reach Firebase and device modules through a service contract.',
 };
+const secondZod = {
+  regex: '^zod$',
+  message: 'Import zod/v4, or Metro bundles a second copy beside that of zod/mini.',
+};
 
 const forbidImports = (files, patterns) => ({
   files,
   ignores: TESTS,
   rules: {
-    'no-restricted-imports': ['error', { patterns: [folder('dev'), folder('tests'), ...patterns] }],
+    'no-restricted-imports': [
+      'error',
+      { patterns: [folder('dev'), folder('tests'), secondZod, ...patterns] },
+    ],
   },
 });
 

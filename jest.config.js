@@ -20,13 +20,15 @@ const PHONE_MODULES = [
   '@?firebase',
 ];
 
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const allBut = (packages) => [`/node_modules/(?!(${packages.join('|')})/)`];
 const fromRoot = (patterns) => patterns.map((pattern) => `<rootDir>/${pattern}`);
 
 const inNode = (displayName, patterns) => ({
   displayName,
   testMatch: fromRoot(patterns),
-  transform: { '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.(m?js|tsx?)$': swc },
   transformIgnorePatterns: allBut(ES_MODULES),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: fromRoot(['build']),
@@ -38,7 +40,11 @@ const onPhone = (displayName, platform, patterns) => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testMatch: fromRoot(patterns),
   setupFilesAfterEnv: fromRoot(['tests/support/native/setup.ts']),
-  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }] },
+  transform: {
+    // Firebase is large, and needs nothing of the far slower Babel.
+    '/node_modules/@?firebase/.*\\.m?js$': swc,
+    '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }],
+  },
   transformIgnorePatterns: allBut([...ES_MODULES, ...PHONE_MODULES]),
   modulePathIgnorePatterns: fromRoot(['build']),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { PhoneNumber, Plan } from './documents';
 import { e164, id, receipt } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { deviceId, id, requestId, sdp } from './fields';
 import { MAX_DIGITS_AT_ONCE } from './limits';

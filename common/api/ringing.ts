@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { CallRecord, CallStatus, MediaKind } from './documents';
 import { deviceId, email, id, mediaKind, nothing, requestId, roomToken } from './fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { MediaKind } from './documents';
 import { displayName, id, roomToken as token, sdp, slug } from './fields';

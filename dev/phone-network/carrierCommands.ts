@@ -1,5 +1,5 @@
 import { e164, id, sdp } from '@farline/common/api/fields';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { command } from '../stand-ins/commandRoutes';
 import type { PhoneNetwork } from './phoneNetwork';

@@ -1,6 +1,6 @@
 import { Refusal } from '@farline/common/api/errors';
 import { e164, id, nothing, sdp } from '@farline/common/api/fields';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { command } from '../stand-ins/commandRoutes';
 import type { PhoneNetwork } from './phoneNetwork';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { id, mediaKind, nothing } from '@farline/common/api/fields';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { PushTokens } from '@/services/push/push';
 

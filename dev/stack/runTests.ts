@@ -32,6 +32,9 @@ async function passes(options: string[]): Promise<boolean> {
 runWithServices(async () => {
   findChromium();
 
+  // Java's second compiler costs the Firestore emulator more than it saves in so short a run.
+  process.env.JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
+
   console.log('Starting the emulators…');
   await startStack(stack);
   await servePreviewBuild(stack);

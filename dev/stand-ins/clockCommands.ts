@@ -1,5 +1,5 @@
 import { nothing } from '@farline/common/api/fields';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { MovableClock } from '../clock/movableClock';
 import type { EventOutbox } from '../phone-network/eventOutbox';

@@ -1,6 +1,6 @@
 import { Refusal } from '@farline/common/api/errors';
 import { Router, type ErrorRequestHandler } from 'express';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { CommandFailure, Commands } from './commandClient';
 

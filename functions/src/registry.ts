@@ -1,6 +1,6 @@
 import { requestSchemas, type FunctionName, type RequestOf } from '@farline/common/api';
 import { Refusal } from '@farline/common/api/errors';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import * as accounts from './accounts';
 import type { Deps } from './core/deps';

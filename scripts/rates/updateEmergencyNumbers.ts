@@ -3,7 +3,7 @@
 import { writeFileSync } from 'node:fs';
 
 import google from 'google-libphonenumber';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 const TARGET = 'common/dialing/emergencyNumbers.json';
 

@@ -1,5 +1,5 @@
 import { checkSettings } from '@farline/common/appSettings';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { ServerSettings } from './deps';
 

@@ -1,7 +1,7 @@
 import { createSecretKey } from 'node:crypto';
 
 import jwt from 'jsonwebtoken';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import type { Deps } from './deps';
 

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@farline/common/api/errors';
 import type { Request, RequestHandler, Response } from 'express';
 import * as logger from 'firebase-functions/logger';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { userData } from '../core/collections';
 import type { Deps } from '../core/deps';

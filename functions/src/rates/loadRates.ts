@@ -1,5 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { rateData, type NewRate } from './rateTables';
 

@@ -1,7 +1,7 @@
 import { Refusal } from '@farline/common/api/errors';
 import { SEAT_LEASE_MS } from '@farline/common/api/limits';
 import type { Lease } from '@farline/common/api/seats';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Deps } from '../core/deps';
 import { readToken, signToken } from '../core/tokens';

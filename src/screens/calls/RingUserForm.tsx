@@ -5,7 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { Button, EMAIL_INPUT, FormField, Inline } from '@/components';
 import { useAccount, useApp, useOnline } from '@/hooks/useApp';

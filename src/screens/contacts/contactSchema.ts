@@ -4,7 +4,7 @@ import { formatPhoneNumber, parseDialInput } from '@farline/common/dialing';
 import { findRoomSlug } from '@farline/common/links';
 import { characterCount, cleanName } from '@farline/common/names';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** A contact's number as text that the dialer reads back the same, extension included. */
 export function dialTextOf({

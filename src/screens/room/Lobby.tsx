@@ -6,7 +6,7 @@ import { useContext } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { useStore } from 'zustand';
 
 import { Button, CallEnded, Centered, FormField, Icon, Notice, Scroller, Text } from '@/components';

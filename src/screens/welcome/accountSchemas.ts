@@ -1,5 +1,5 @@
 import { displayName, email } from '@farline/common/api/fields';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 const MIN_PASSWORD_LENGTH = 8;
 
