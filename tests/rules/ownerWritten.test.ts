@@ -29,9 +29,10 @@ const VALID = {
 };
 
 const pathOf = (kind) => `users/owner/${kind}/main`;
+const store = (kind, data) => seed(pathOf(kind), { ...data, updatedAt: new Date() });
 const whoMayWrite = (kind, data) => whoMay((db) => setDoc(doc(db, pathOf(kind)), data));
 
-beforeEach(() => seed(pathOf('settings'), VALID.settings));
+beforeEach(() => store('settings', VALID.settings));
 
 describe.each(Object.keys(VALID))('%s', (kind) => {
   test('only the owner reads', async () => {
@@ -73,13 +74,13 @@ test.each([
 
 describe.each(['contacts', 'blocklist'])('a deleted entry of %s', (kind) => {
   test('is marked by its owner', async () => {
-    await seed(pathOf(kind), VALID[kind]);
+    await store(kind, VALID[kind]);
 
     expect(await whoMayWrite(kind, TOMBSTONE)).toEqual(['owner']);
   });
 
   test('cannot be brought back by an edit', async () => {
-    await seed(pathOf(kind), TOMBSTONE);
+    await store(kind, TOMBSTONE);
 
     expect(await whoMayWrite(kind, VALID[kind])).toEqual([]);
   });
