@@ -56,7 +56,6 @@ const wholeApp = (platform, pattern) => ({
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1GB',
   projects: [
     inNode('unit', [
       '{common,web,dev,scripts}/**/*.test.{ts,tsx}',

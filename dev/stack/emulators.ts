@@ -1,10 +1,11 @@
 import { existsSync } from 'node:fs';
-import { copyFile, writeFile } from 'node:fs/promises';
+import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import functionsPackage from '../../functions/package.json';
 import { functionUrl, originOf, PROJECT_ID, type Ports } from '../addresses';
-import { startProgram } from './services';
+import { onStop, startProgram } from './services';
 
 /** Aims the Admin SDK at the emulators, and keeps it from looking for Google's servers. */
 export function emulatorEnvironment(ports: Ports) {
@@ -40,6 +41,14 @@ async function writeProject(directory: string, ports: Ports): Promise<void> {
   });
 }
 
+/** The CLI finds what to export by a temporary file, so with a shared one it saves another stack. */
+async function ownTemporaryFolder(): Promise<string> {
+  const folder = await mkdtemp(path.join(tmpdir(), 'farline-'));
+  onStop(() => rm(folder, { recursive: true, force: true }));
+
+  return folder;
+}
+
 /** Starts the emulators on the functions that have been built into `directory`. */
 export async function startEmulators(directory: string, ports: Ports, keepData: boolean) {
   await writeProject(directory, ports);
@@ -61,6 +70,7 @@ export async function startEmulators(directory: string, ports: Ports, keepData: 
     cwd: directory,
     env: {
       ...process.env,
+      TMPDIR: await ownTemporaryFolder(),
       FARLINE_WEB_PORT: String(ports.web),
       METADATA_SERVER_DETECTION: 'none',
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',

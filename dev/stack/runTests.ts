@@ -9,10 +9,10 @@ import { startStack } from './startStack';
 
 const stack = { directory: 'build/stacks/test', ports: portsAt(100), keepData: false };
 
-// The groups run side by side. The second shares one server, whose clock its tests move, so they
-// take turns. Its apps would go on retrying their last requests, which Jest need not wait for.
+// The second group shares one server, whose clock its tests move, so they take turns. Its apps
+// would go on retrying their last requests, which Jest need not wait for.
 const JEST_RUNS = [
-  ['--selectProjects', 'unit', 'server', 'android', 'ios', '--maxWorkers=50%'],
+  ['--selectProjects', 'unit', 'server', 'android', 'ios', '--maxWorkers=100%'],
   ['--selectProjects', 'app-android', 'app-ios', 'browser', '--runInBand', '--forceExit'],
 ];
 
@@ -39,7 +39,8 @@ runWithServices(async () => {
   await startStack(stack);
   await servePreviewBuild(stack);
 
-  const results = await Promise.all(JEST_RUNS.map(passes));
+  const results = [];
+  for (const options of JEST_RUNS) results.push(await passes(options));
 
   await stopAndExit(results.every(Boolean) ? 0 : 1);
 });
