@@ -41,8 +41,8 @@ const onPhone = (displayName, platform, patterns) => ({
   testMatch: fromRoot(patterns),
   setupFilesAfterEnv: fromRoot(['tests/support/native/setup.ts']),
   transform: {
-    // Firebase is large, and needs nothing of the far slower Babel.
-    '/node_modules/@?firebase/.*\\.m?js$': swc,
+    // These are large and already compiled, so they need nothing of the far slower Babel.
+    '/node_modules/(@?firebase|@react-navigation|react-native-svg/lib)/.*\\.m?js$': swc,
     '\\.(m?js|tsx?)$': ['babel-jest', { caller: { platform } }],
   },
   transformIgnorePatterns: allBut([...ES_MODULES, ...PHONE_MODULES]),
