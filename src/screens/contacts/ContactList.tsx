@@ -108,7 +108,8 @@ export const ContactList = memo(function ContactList({
       keyExtractor={(_contact, index) => String(index)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      windowSize={5}
+      // Each key refills every row that is kept ready, so a search keeps few.
+      windowSize={searching ? 2 : 5}
       contentContainerStyle={styles.list}
       ListEmptyComponent={<NoContacts searching={searching} />}
       renderItem={({ item, index }) => (
