@@ -2,7 +2,7 @@ import { Refusal } from '@farline/common/api/errors';
 import type { Mailboxes } from '@farline/common/backend/mailboxes';
 import { createRoomCall } from '@farline/common/calls/room/roomCall';
 import type { FirebaseOptions } from 'firebase/app';
-import { hydrate, options, render } from 'preact';
+import { hydrate, render } from 'preact';
 
 import { browserMedia, canMakeCalls } from '../shared/browserMedia';
 import { browserNetwork } from '../shared/browserNetwork';
@@ -13,9 +13,6 @@ import { recall, remember } from './tabMemory';
 import { Unsupported } from './Unsupported';
 import { whenLoaded } from './whenLoaded';
 import type { JoinWords } from './words';
-
-// By default Preact draws first, and the join request and the answer would wait for it.
-options.debounceRendering = (draw) => setTimeout(draw);
 
 interface MailboxModule {
   openMailboxes(options: FirebaseOptions): Mailboxes;

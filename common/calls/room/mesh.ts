@@ -49,6 +49,8 @@ export function createMesh(options: MeshOptions) {
   // Someone who vanished may come back by renewing their seat. Someone who left never does.
   const absentSince = new Map<string, number>();
 
+  const readyToAnswer: PeerLink[] = [];
+
   const clockOffset = self.renewedAt - Date.now();
   const serverTime = () => Date.now() + clockOffset;
 
@@ -78,9 +80,9 @@ export function createMesh(options: MeshOptions) {
   }
 
   function newLinkTo(person: Person): PeerLink {
-    const role = self.order > person.order ? 'offerer' : 'answerer';
+    if (self.order > person.order) return createPeerLink(platform, 'offerer', options.iceServers);
 
-    return createPeerLink(platform, role, options.iceServers);
+    return readyToAnswer.pop() ?? createPeerLink(platform, 'answerer', options.iceServers);
   }
 
   function connect(person: Person, link = newLinkTo(person)): Member {
@@ -132,6 +134,11 @@ export function createMesh(options: MeshOptions) {
     connect,
     welcome,
 
+    /** Makes a link ahead, so that the next person to come is answered sooner. */
+    expectSomebody(): void {
+      readyToAnswer.push(createPeerLink(platform, 'answerer', options.iceServers));
+    },
+
     receive(from: Person, signal: PeerSignal): void {
       const member = welcome(from);
       if (!member) return;
@@ -161,6 +168,7 @@ export function createMesh(options: MeshOptions) {
 
     close(): void {
       stopWatchingMedia();
+      readyToAnswer.pop()?.close();
       members.forEach(disconnect);
       members.clear();
     },

@@ -190,6 +190,14 @@ describe('leaving', () => {
     expect(room.seated()).toEqual([]);
   });
 
+  test('while still alone closes the connection that was kept ready', async () => {
+    const aunt = await createFakeRoom().join('Aunt');
+
+    aunt.call.leave();
+
+    expect(aunt.connections.map((one) => one.connectionState)).toEqual(['closed', 'closed']);
+  });
+
   test('leaves no timer running', async () => {
     const { aunt, grandson } = await roomOfTwo();
 

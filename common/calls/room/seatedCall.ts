@@ -142,7 +142,11 @@ export function startSeatedCall(services: RoomServices, seated: Seated) {
   lease.others.forEach((person, index) => {
     mesh.connect(person, index === 0 && firstLink ? firstLink : undefined);
   });
-  if (lease.others.length === 0) firstLink?.close();
+
+  if (lease.others.length === 0) {
+    firstLink?.close();
+    mesh.expectSomebody();
+  }
 
   const subscriptions = [
     network.onRouteChange(() => {

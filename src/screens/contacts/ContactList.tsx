@@ -108,8 +108,7 @@ export const ContactList = memo(function ContactList({
       keyExtractor={(_contact, index) => String(index)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      // Each key refills every row that is kept ready, so a search keeps few.
-      windowSize={searching ? 2 : 5}
+      windowSize={5}
       contentContainerStyle={styles.list}
       ListEmptyComponent={<NoContacts searching={searching} />}
       renderItem={({ item, index }) => (
