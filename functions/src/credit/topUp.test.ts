@@ -1,3 +1,4 @@
+import { fiftyAtOnce } from '../../../tests/support/fiftyAtOnce';
 import { createPaidServer } from '../../../tests/support/paidServer';
 import { readAll, refusal } from '../../../tests/support/testServer';
 
@@ -26,7 +27,7 @@ test('a restored receipt for a counted purchase adds nothing', async () => {
 test('fifty parallel copies of a receipt count once', async () => {
   const receipt = server.store.sell('credit_500');
 
-  const replies = await Promise.all(Array.from({ length: 50 }, () => user.topUp(receipt)));
+  const replies = await fiftyAtOnce(() => user.topUp(receipt));
 
   expect(replies.filter((reply) => reply.addedCents > 0)).toHaveLength(1);
   expect(await user.balance()).toBe(500);

@@ -1,3 +1,4 @@
+import { fiftyAtOnce } from '../../../tests/support/fiftyAtOnce';
 import { createPaidServer } from '../../../tests/support/paidServer';
 import { START } from '../../../tests/support/testServer';
 import { DIAL_TIMEOUT_MS } from './placeCall';
@@ -95,7 +96,7 @@ describe('a call that rang for 20 seconds and talked for 50, with no event deliv
   });
 
   test('is debited once by fifty parallel copies of its end', async () => {
-    await Promise.all(Array.from({ length: 50 }, () => server.deliver(events.slice(-1))));
+    await fiftyAtOnce(() => server.deliver(events.slice(-1)));
 
     expect(await user.debits()).toHaveLength(1);
     expect(await user.balance()).toBe(15);
